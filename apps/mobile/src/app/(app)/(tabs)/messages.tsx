@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "@/components/screen";
+
+export default function MessagesRoute(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen tab title={t("tabs.messages")}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { VerifyPendingScreen as default } from "@/features/auth/verify-pending-screen";

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps, type TextStyle } from "react-native";
+
+import { type ColorName, colors, typography } from "@/constants/theme";
+
+type Props = TextProps & {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+};
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...props
+}: Props): ReactNode {
+  return (
+    <NativeText
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

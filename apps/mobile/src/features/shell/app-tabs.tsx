@@ -1,0 +1,59 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/icon";
+import { colors, sizes, typography } from "@/constants/theme";
+
+const MAX_BADGE = 99;
+
+type TabOptions = ComponentProps<typeof Tabs.Screen>["options"] & object;
+
+function tabOptions(title: string, icon: IconName): TabOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={icon}
+        size="lg"
+        color={focused ? "accent" : "secondary"}
+        weight={focused ? "fill" : "regular"}
+      />
+    ),
+  };
+}
+
+export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const unread = unreadCount > 0 && {
+    tabBarBadge: unreadCount > MAX_BADGE ? `${MAX_BADGE}+` : unreadCount,
+    tabBarAccessibilityLabel: t("tabs.messagesUnread", { count: unreadCount }),
+  };
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: typography.caption,
+        tabBarBadgeStyle: {
+          color: colors.onFill,
+          fontSize: typography.caption.fontSize,
+          fontWeight: "700",
+        },
+        tabBarStyle: { height: sizes.row + insets.bottom },
+      }}
+    >
+      <Tabs.Screen name="index" options={tabOptions(t("tabs.feed"), "compass")} />
+      <Tabs.Screen
+        name="messages"
+        options={{ ...tabOptions(t("tabs.messages"), "chatsCircle"), ...unread }}
+      />
+      <Tabs.Screen name="profile" options={tabOptions(t("tabs.profile"), "userCircle")} />
+    </Tabs>
+  );
+}
