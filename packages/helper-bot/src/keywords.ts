@@ -1,0 +1,81 @@
+import { type HelpTopic, helpTopics } from "@tabletop/domain";
+
+import { actions } from "./concepts/actions";
+import { catalogueConcepts } from "./concepts/catalogue";
+import { context } from "./concepts/context";
+import { phrasing } from "./concepts/phrasing";
+import { plainWords } from "./concepts/plain-words";
+import { searching } from "./concepts/searching";
+import { things } from "./concepts/things";
+import { type Concepts, Grammar, type Pattern } from "./patterns/grammar";
+import { Message } from "./patterns/message";
+import { readWords } from "./text/read";
+import { compounds } from "./text/shorthand";
+import { createSpeller } from "./text/speller";
+import { topicKeywords } from "./topics";
+import { type Strength, strengths } from "./topics/topic";
+
+export type Cue = {
+  topic: HelpTopic;
+  strength: Strength;
+  source: string;
+  required: Pattern[];
+  forbidden: Pattern[];
+};
+
+function mergeConcepts(groups: Concepts[]): Concepts {
+  const merged: Concepts = {};
+  for (const [name, list] of groups.flatMap((group) => Object.entries(group))) {
+    if (name in merged) throw new Error(`The concept ${name} is defined twice.`);
+    merged[name] = list;
+  }
+  return merged;
+}
+
+export const grammar = new Grammar(
+  mergeConcepts([
+    phrasing,
+    actions,
+    things,
+    catalogueConcepts,
+    context,
+    searching,
+    ...helpTopics.map((topic) => topicKeywords[topic].concepts ?? {}),
+  ]),
+);
+
+function compileCue(topic: HelpTopic, strength: Strength, source: string): Cue {
+  const parts = source.split(" & ");
+  return {
+    topic,
+    strength,
+    source,
+    required: parts.filter((part) => !part.startsWith("!")).map((part) => grammar.compile(part)),
+    forbidden: parts
+      .filter((part) => part.startsWith("!"))
+      .map((part) => grammar.compile(part.slice(1))),
+  };
+}
+
+export const cues = helpTopics.flatMap((topic) =>
+  strengths.flatMap((strength) =>
+    (topicKeywords[topic][strength] ?? []).map((source) => compileCue(topic, strength, source)),
+  ),
+);
+
+/** Every word that is at ease in a question about the app. */
+export const familiarWords = grammar.compile(
+  [
+    ...plainWords,
+    ...Object.keys({ ...phrasing, ...actions, ...things, ...catalogueConcepts }),
+  ].join(),
+);
+
+const spell = createSpeller([
+  ...grammar.vocabulary,
+  ...[...compounds.keys()].flatMap((pair) => pair.split(" ")),
+]);
+
+export function readMessage(text: string): Message {
+  return new Message(readWords(text, spell), grammar);
+}

@@ -1,0 +1,52 @@
+import type { TopicKeywords } from "./topic";
+
+export const applicationStatus: TopicKeywords = {
+  concepts: {
+    NO_ANSWER: `
+    NOT ~ hear|respond|response|reply|answer|word|news|update|decision|decide|feedback|got-back,
+    heard|got nothing, ghost, ignore, radio silence, crickets, silence, left on read, unanswered,
+    sitting there, in limbo, left ~ hanging, waiting, nothing ~ happened|back|yet|since`,
+    OUTCOME: `status, update on|about, news, word on, result, outcome, decision, verdict, progress,
+    response, hear back|from, state, stand, answer`,
+  },
+  decisive: [
+    "did|have|do I ~ get|got|make|made in|it|the-cut|accepted|approved|SEAT $",
+    "was|am|did|have|if|whether|why|when|will ~ I ~ DECIDED",
+    "MY ~ application|request|submission ~ DECIDED|pending|OUTCOME & !AS_GM",
+    "OUTCOME ~ MY ~ APPLICATION & !AS_GM",
+    "application|request status",
+    "APPLIED & NO_ANSWER & !APPLICANT & !CANCEL|LEAVE",
+    "GM|they|anyone|he|she ~ ACCEPT|DECLINE|pick|choose me & !LEAVE",
+    "if|whether|know I got|made|am in|it $",
+  ],
+  strong: [
+    "i ~ BE DECIDED",
+    "keep|always getting|being DECIDED",
+    "still|says|stuck|shows|why|mean|long ~ pending",
+    "pending & YET|mean|status|mine",
+    "GM ~~ see|read|look|review|receive|get|open|check|respond|reply|answer ~ MY ~ APPLICATION",
+    "MY APPLICATION ~ go-through|sent|arrive|received|seen|read|reviewed|submitted|work|stuck",
+    "WHERE|track|list|which|what-happened|going-on ~ my APPLICATION & !AS_GM",
+    "what|which|list|see|show|where ~ GAME ~ I ~ APPLIED",
+    "how long ~~ ACCEPT|DECLINE|hear|respond|decide|decision|response|answer|reply & GM|APPLICATION|APPLIED|hear-back",
+    "APPLICATION & NO_ANSWER & !AS_GM",
+    "APPLIED & OUTCOME|DECIDED|any-luck|how-long|when & !APPLICANT",
+    "am i in [GAME|yet|or] $",
+    "did i get|make into|in|it-into|it-in",
+    "ACCEPT|DECLINE me",
+    "let me in & did|has|yet|will-they|will-GM",
+    "APPLICATION ~ DECIDED & !AS_GM",
+    "did i get ~ SEAT",
+  ],
+  fair: [
+    "pending",
+    "waitlist|waitlisted",
+    "my APPLICATION",
+    "hear back",
+    "GM & NO_ANSWER",
+    "APPLIED & YET",
+    "declined|rejected|denied|rejection",
+    "waiting ~ GM|approval|answer|response|reply|decision|hear",
+  ],
+  weak: ["APPLIED", "DECIDED", "status", "any news|update|word|updates", "NO_ANSWER & YET"],
+};

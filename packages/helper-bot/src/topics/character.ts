@@ -1,0 +1,36 @@
+import type { TopicKeywords } from "./topic";
+
+export const character: TopicKeywords = {
+  concepts: {
+    BY_HAND:
+      "manually, manual, by hand, from scratch, myself, without ~ LINK|sheet|sync|syncing|SHEET_SITE, not use|have ~ SHEET_SITE",
+  },
+  decisive: [
+    "CHARACTER|CLASS|STATS & BY_HAND",
+    "CREATE|CHANGE|REMOVE|retire a|an|my|new|another|second|old ~ CHARACTER & !SHEET_SITE|sync|LINK|apply|application",
+    "CHANGE|REMOVE|retire|create|add CHARACTER & !SHEET_SITE|sync|LINK|apply|application",
+    "character editor|creator|creation|card|page|list|slots|profile|tab|name",
+  ],
+  strong: [
+    "CHANGE|REMOVE|add|retire|enter|put|save|upload|rename ~ MY_CHARACTER",
+    "CREATE|CHANGE|REMOVE ~ CHARACTER",
+    "CHANGE|add|enter|input|save|put-in|type|fill-in|REMOVE|bump|raise ~ STATS",
+    "MY_CHARACTER & CHANGE|REMOVE|add|retire|put|save THEM|it",
+    "STATS|CHARACTER ~ NOT ~ save",
+    "WHERE|list|show-off|showcase|display ~ my ~ characters|pcs|heroes|CHARACTER",
+    "more-than-one|multiple|second|another|several|two|extra CHARACTER",
+    "CHARACTER|CLASS ~~ on|to|from my profile",
+    "WRONG & MY_CHARACTER|STATS & !SHEET_SITE|sync",
+    "level ~ MY_CHARACTER",
+    "MY_CHARACTER ~ leveled|name|PICTURE|art",
+    "howmanycharacters ~ I have|make|create|add|save|keep",
+  ],
+  fair: [
+    "MY_CHARACTER",
+    "CREATE ~ CLASS",
+    "my STATS",
+    "STATS ~ optional|required|blank|empty|field|fields",
+    "roll up ~ CHARACTER",
+  ],
+  weak: ["CHARACTER", "stats", "howmanycharacters"],
+};

@@ -1,0 +1,27 @@
+import type { TopicKeywords } from "./topic";
+
+export const password: TopicKeywords = {
+  concepts: {
+    PASSWORD:
+      "password, passcode, passphrase, credentials, creds, my|forgot|reset|new|wrong pass, login details|information",
+  },
+  decisive: [
+    "PASSWORD & forgot|forget|reset|CHANGE|lost|WRONG|BROKEN|remember|recover|new|my|EMAIL|LINK|long",
+    "CANNOT|NOT ~ LOGIN",
+    "LOGIN ~ BROKEN|attempts|rejected|help",
+    "locked ~ out",
+    "reset LINK|EMAIL|code",
+    "recover|recovery|regain|unlock ~ account|access & !delete|deletion",
+  ],
+  strong: [
+    "PASSWORD",
+    "forgot|lost|remember ~ LOGIN",
+    "account ~ locked|hacked|compromised|stolen|recovery",
+    "hacked|stole|got-into|broke-into my account",
+    "HOW_TO LOGIN",
+    "logged|signed|kicked|logging|signing|logs [me] out & !PARTY",
+    "lost access ~ account",
+  ],
+  fair: ["LOGIN", "CANNOT get in $", "not let|letting me in & APP|account|it"],
+  weak: ["logout", "reset"],
+};

@@ -1,0 +1,9 @@
+/** From the most telling to the least; see docs/bot-matching.md for what each can outweigh. */
+export const strengths = ["decisive", "strong", "fair", "weak"] as const;
+
+export type Strength = (typeof strengths)[number];
+
+/** A topic's cues by strength, and any concepts that only this topic needs. */
+export type TopicKeywords = Partial<Record<Strength, string[]>> & {
+  concepts?: Record<string, string>;
+};

@@ -1,0 +1,37 @@
+import type { TopicKeywords } from "./topic";
+
+export const verify: TopicKeywords = {
+  concepts: {
+    VERIFICATION: `
+    verify, verification, unverified, reverify, confirm, confirmation, unconfirmed, activate,
+    activation, validate, validation, unactivated`,
+  },
+  decisive: [
+    "verify|verification|unverified|reverify",
+    "VERIFICATION ~ EMAIL|LINK|account|address|code & !password|deletion|delete",
+    "EMAIL|account|address ~ VERIFICATION & !password|deletion|delete",
+    "SIGNED_UP|welcome & EMAIL|LINK & !password",
+  ],
+  strong: [
+    "resend|resent & !MESSAGE|password",
+    "EMAIL & NOT ~ ARRIVE|send & !password|reset|notification",
+    "no|nothing|where|waiting ~ EMAIL & !password|reset|notification",
+    "send ~ EMAIL|LINK & AGAIN & !password|reset",
+    "spam|junk folder|box",
+    "EMAIL ~~ spam|junk & !notification",
+    "check|checked ~ EMAIL|spam|junk",
+    "LINK ~ expire|expired|dead & !password|reset",
+    "expired LINK & !password|reset",
+    "60|sixty seconds|second",
+    "prove ~~ EMAIL|real|me",
+    "only browse",
+    "wrong|typo|mistyped ~ EMAIL & !password|login",
+  ],
+  fair: [
+    "confirmation|activation|unconfirmed|validation",
+    "LINK ~ EMAIL",
+    "EMAIL LINK",
+    "SIGNED_UP & CANNOT",
+  ],
+  weak: ["EMAIL", "VERIFICATION", "LINK ~ BROKEN"],
+};
