@@ -43,7 +43,12 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: fill }, style]}
+      style={[
+        styles.button,
+        { backgroundColor: fill },
+        variant === "secondary" && styles.outlined,
+        style,
+      ]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!busy && icon && <Icon name={icon} color={color} weight="bold" size="sm" />}
@@ -64,5 +69,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  outlined: { borderWidth: 1, borderColor: colors.line },
   label: { flexShrink: 1 },
 });

@@ -51,6 +51,11 @@ export const controlStyles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.canvas,
   },
-  focused: { borderColor: colors.accent },
+  focused: {
+    borderColor: colors.accent,
+    outlineStyle: "solid",
+    outlineWidth: 1,
+    outlineColor: colors.accent,
+  },
   invalid: { borderColor: colors.danger },
 });

@@ -9,7 +9,7 @@ import { pass, renderApp } from "@/testing/render-app";
 test("a refused socket rechecks the login, and a 401 signs out", async () => {
   const app = await renderApp("/");
   app.routes.failNext("getStatus", 401);
-  act(() => app.socket.emit("refused"));
+  await act(async () => app.socket.emit("refused"));
   expect(await screen.findByText(/Your login has ended/)).toBeOnTheScreen();
 });
 
@@ -20,7 +20,7 @@ test("an unverified 403 opens the prompt, which closes once the account is verif
   expect(screen.getByText("Verify your e-mail")).toBeOnTheScreen();
 
   app.world.me.emailVerified = true;
-  act(() => app.socket.emit("account:update"));
+  await act(async () => app.socket.emit("account:update"));
   await pass(10);
   expect(screen.queryByText("Verify your e-mail")).toBeNull();
 });
@@ -28,7 +28,7 @@ test("an unverified 403 opens the prompt, which closes once the account is verif
 test("a slow server counts as offline until it answers again", async () => {
   const app = await renderApp("/");
   app.routes.failNext("getStatus", "timeout");
-  act(() => app.socket.drop());
+  await act(async () => app.socket.drop());
   await pass(8100);
   expect(screen.getByText("Offline")).toBeOnTheScreen();
   await pass(3100);
@@ -54,7 +54,7 @@ test("queries that opt in survive a restart offline, but not a logout", async ()
   expect(queryClient.getQueryData(["kept"])).toBe("saved text");
   expect(queryClient.getQueryData(["passing"])).toBeUndefined();
 
-  act(logOut);
+  await act(async () => logOut());
   await pass(2000);
   expect(await AsyncStorage.getItem("query-cache")).not.toContain("saved text");
 });

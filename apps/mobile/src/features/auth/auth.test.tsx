@@ -80,7 +80,7 @@ describe("login", () => {
 
   test("starts at the Feed after a logout, which leaves no token behind", async () => {
     const app = await renderApp("/profile");
-    act(logOut);
+    await act(async () => logOut());
     await pass(10);
     expect(app.pathname()).toBe("/login");
     expect(app.callsTo("logOut")).toHaveLength(1);

@@ -1,5 +1,5 @@
-import { Tabs } from "expo-router/js-tabs";
-import type { ComponentProps, ReactNode } from "react";
+import { type BottomTabNavigationOptions, Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,9 +8,7 @@ import { colors, sizes, typography } from "@/constants/theme";
 
 const MAX_BADGE = 99;
 
-type TabOptions = ComponentProps<typeof Tabs.Screen>["options"] & object;
-
-function tabOptions(title: string, icon: IconName): TabOptions {
+function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
