@@ -9,6 +9,7 @@ import { searching } from "./concepts/searching";
 import { things } from "./concepts/things";
 import { type Concepts, Grammar, type Pattern } from "./patterns/grammar";
 import { Message } from "./patterns/message";
+import { entriesOf } from "./text/lists";
 import { readWords } from "./text/read";
 import { compounds } from "./text/shorthand";
 import { createSpeller } from "./text/speller";
@@ -32,17 +33,14 @@ function mergeConcepts(groups: Concepts[]): Concepts {
   return merged;
 }
 
-export const grammar = new Grammar(
-  mergeConcepts([
-    phrasing,
-    actions,
-    things,
-    catalogueConcepts,
-    context,
-    searching,
-    ...helpTopics.map((topic) => topicKeywords[topic].concepts ?? {}),
-  ]),
-);
+const sharedConcepts = mergeConcepts([phrasing, actions, things, catalogueConcepts]);
+const appConcepts = mergeConcepts([
+  sharedConcepts,
+  searching,
+  ...helpTopics.map((topic) => topicKeywords[topic].concepts ?? {}),
+]);
+
+export const grammar = new Grammar(mergeConcepts([appConcepts, context]));
 
 function compileCue(topic: HelpTopic, strength: Strength, source: string): Cue {
   const parts = source.split(" & ");
@@ -57,24 +55,30 @@ function compileCue(topic: HelpTopic, strength: Strength, source: string): Cue {
   };
 }
 
-export const cues = helpTopics.flatMap((topic) =>
-  strengths.flatMap((strength) =>
+export const cues = helpTopics.flatMap((topic) => [
+  ...strengths.flatMap((strength) =>
     (topicKeywords[topic][strength] ?? []).map((source) => compileCue(topic, strength, source)),
   ),
-);
+  ...entriesOf(topicKeywords[topic].hints).map((source) => compileCue(topic, "hint", source)),
+]);
 
 /** Every word that is at ease in a question about the app. */
 export const familiarWords = grammar.compile(
-  [
-    ...plainWords,
-    ...Object.keys({ ...phrasing, ...actions, ...things, ...catalogueConcepts }),
-  ].join(),
+  [...plainWords, ...Object.keys(sharedConcepts)].join(),
 );
 
-const spell = createSpeller([
-  ...grammar.vocabulary,
-  ...[...compounds.keys()].flatMap((pair) => pair.split(" ")),
-]);
+function wordsIn(patterns: string[]): string[] {
+  return patterns.join().match(/[a-z\d]+/g) ?? [];
+}
+
+const keywords = wordsIn([...Object.values(appConcepts), ...cues.map((cue) => cue.source)]);
+
+export const anyKeyword = grammar.compile([...new Set(keywords)].join());
+
+const spell = createSpeller({
+  keywords,
+  otherWords: wordsIn([...plainWords, ...Object.values(context), ...compounds.keys()]),
+});
 
 export function readMessage(text: string): Message {
   return new Message(readWords(text, spell), grammar);

@@ -36,6 +36,11 @@ const alwaysAnswered = (["apply", "frame", "verify", "delete"] as const).map((to
   word: new RegExp(`(?<![a-z])${topic}(?![a-z])`),
 }));
 
+/** Between two faint and equal cases, the menu is better than a guess. */
+function isCoinToss(best: TopicScore, runnerUp?: TopicScore): boolean {
+  return best.points === pointsToAnswer && runnerUp?.points === best.points;
+}
+
 function evidenceFor(message: Message, scores: TopicScore[], doubt: Doubt): Evidence {
   return {
     candidates: scores.map(({ topic, points, cues }) => ({
@@ -57,12 +62,14 @@ function evidenceFor(message: Message, scores: TopicScore[], doubt: Doubt): Evid
 export function matchTopic(text: string): TopicMatch {
   const message = readMessage(text);
   const scores = scoreTopics(message);
-  const explained = scores.flatMap(({ cues }) => cues.flatMap(({ positions }) => positions));
-  const doubt = doubtAbout(message, new Set(explained));
+  const explained = scores
+    .flatMap(({ cues }) => cues)
+    .flatMap(({ cue, positions }) => (cue.strength === "hint" ? [] : positions));
+  const doubt = doubtAbout(message, explained);
   const evidence = evidenceFor(message, scores, doubt);
 
   const [best, ...others] = scores.filter(({ points }) => points - doubt.points >= pointsToAnswer);
-  if (best) {
+  if (best && !isCoinToss(best, others[0])) {
     const close = others.filter(({ rank }) => best.rank - rank <= closeRunnerUp);
     const alternatives = close.slice(0, mostAlternatives).map(({ topic }) => topic);
     return { topic: best.topic, alternatives, evidence };

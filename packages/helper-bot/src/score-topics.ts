@@ -15,9 +15,11 @@ export type TopicScore = {
   cues: MatchedCue[];
 };
 
-const pointsFor: Record<Strength, number> = { decisive: 10, strong: 8, fair: 6, weak: 4 };
+const pointsFor: Record<Strength, number> = { decisive: 10, strong: 8, fair: 6, weak: 4, hint: 2 };
 const perFurtherCue = 0.5;
 const mostFurtherCues = 2;
+/** However many hints agree, they stay below one strong cue. */
+const mostFromHints = 7;
 const perMatchedWord = 0.1;
 const forBeingAskedAbout = 1.5;
 
@@ -41,6 +43,14 @@ function independent(matches: MatchedCue[]): { kept: MatchedCue[]; used: Set<num
   return { kept, used };
 }
 
+function pointsOf(best: MatchedCue, furtherCues: number): number {
+  const own = pointsFor[best.cue.strength];
+  return Math.max(
+    own + perFurtherCue * Math.min(furtherCues, mostFurtherCues),
+    Math.min(own + pointsFor.hint * furtherCues, mostFromHints),
+  );
+}
+
 /** Every topic with a cue in the message, best first. */
 export function scoreTopics(message: Message): TopicScore[] {
   const matches = matchedCues(message);
@@ -52,8 +62,7 @@ export function scoreTopics(message: Message): TopicScore[] {
       const { kept, used } = independent(matches.filter(({ cue }) => cue.topic === topic));
       const [best, ...further] = kept;
       if (!best) return [];
-      const points =
-        pointsFor[best.cue.strength] + perFurtherCue * Math.min(further.length, mostFurtherCues);
+      const points = pointsOf(best, further.length);
       // In "I was accepted. How do I leave?" the first sentence is only background.
       const isAskedAbout = best.positions.some((position) => askingClauses.has(clauseAt(position)));
       const rank = points + perMatchedWord * used.size + (isAskedAbout ? forBeingAskedAbout : 0);

@@ -38,7 +38,8 @@ export const phrasing = {
   BY_MISTAKE: "by accident|mistake, accidentally, mistakenly, oops, whoops, misclick, misclicked",
   CHANGED_MIND: `
     change ~ mind, second thoughts, regret, no longer want|interested|need, not interested,
-    not want ~~ anymore, not mean to, nevermind, lost interest`,
+    not want ~~ anymore, not mean to, nevermind, lost interest, not need|want ~~ anymore|longer,
+    found ~ another|different|other|better GAME`,
   YET: "yet, still, so far, ago, for|been ~ days|weeks|ages|week|hours, last week, forever, since",
   COUNT: "#, one, two, three, four, five, six, seven, eight, nine, ten, few, couple, several",
   WEEKDAY: `

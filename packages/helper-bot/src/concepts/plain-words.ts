@@ -40,4 +40,14 @@ export const plainWords = wordsOf(`
   weekend date oclock daily life job school shift family wife husband girlfriend boyfriend brother
   sister home people person folks friend bot helper app account phone thumbsup lengthlimit timeslot
   howmanycharacters symbols rest max maximum minimum total extra
+  watch ton best worst attach procedure regarding beginner experience experienced shy nervous
+  excited stuck hang awkward polite politely okay sound sounds sent typed wrote mention promise
+  claim fresh brand chance luck bother worry worried afraid scared sad happy angry annoyed upset
+  tired sick weird constantly throughout toward towards beyond somebody grab info basic basics
+  general rookie noob forward onward ages forever eventually meanwhile plus cause wanna original
+  originally temporary temporarily permanent permanently public private visible works thought told
+  went guide tutorial instructions tip support offer provide rid
+  automatic art live world vibe vibes ngl imo fr bestie fam kindly pray regard sir madam dear
+  thereof hand hands fizzled fizzle ended mark lodge gotta straight outright
+  intro expire bored confirm banner website site
 `);

@@ -1,10 +1,15 @@
 /** The many ways to name the people and things in the app. */
 export const things = {
-  GM: "gm, dm, storyteller, keeper, referee, =host, narrator, organizer, warden",
-  PLAYER: "player, member, adventurers, newbie, newcomer, participant, attendee",
+  GM: `
+    gm, dm, storyteller, keeper, referee, =host, narrator, organizer, warden, the master,
+    game runner, loremaster, mc, gamemistress, judge`,
+  PLAYER: `
+    player, member, adventurers, newbie, newcomer, participant, attendee, murderhobo, no show,
+    powergamer, munchkin, rules lawyer, flake`,
   PERSON: `
     someone, anyone, person, people, user, PLAYER, guy, girl, dude, friend, buddy, folks, stranger,
-    man, woman, lady, bloke, kid, teammate, partner, individual, others`,
+    man, woman, lady, bloke, kid, teammate, partner, individual, others, gentleman, fellow, chap,
+    gal, lad, bro, fella, companion`,
   THEM: "him, her, them, he, she, they",
   OTHERS: `
     someone, someones, elses, another|other user|users|player|person|member|people, their, his,
@@ -15,11 +20,14 @@ export const things = {
 
   GAME: `
     game, campaign, table, oneshot, adventure, chronicle, westmarch, LISTING, party, group, lfg,
-    rpg, ttrpg, module`,
-  LISTING: "listing, posting, my|a|the|this|that|our|lfg|lfp|game|campaign|new|old post|posts",
+    rpg, ttrpg, module, one off, playgroup`,
+  LISTING: `
+    listing, posting, my|a|the|this|that|our|lfg|lfp|game|campaign|new|old post|posts,
+    my|a|an|the announce|announcement`,
   PARTY: `
     party, group, table, campaign, team, crew, squad, game, guild, gang, fellowship, partymates,
-    tablemates, groupmates, teammates`,
+    tablemates, groupmates, teammates, companions, comrades, the|our|my company, troupe, coterie,
+    warband, cohort`,
   MY_GAME:
     "MY GAME, MY SYSTEM|TONE|WEEKDAY|old|current|other|weekly|new|first|last|open [SYSTEM] GAME",
   OWN_LISTING: `
@@ -32,14 +40,22 @@ export const things = {
   SEAT: "seat, spot, slot, place, space, opening, vacancy, chair, room for, position",
   APPLICATION: `
     application, request, submission, join request, signups, my app|apps to|for|was|got|still,
-    my apps`,
+    my apps, candidature, candidacy, petition, my submission|bid|entry|inscription, my pitch to,
+    demand to join, solicitation`,
   APPLICANT: `
-    applicant, candidate, hopefuls, who|that ~ applied|applying|applies|signed-up|requested,
-    PERSON ~ applied|applying|applies, who|PERSON ~ wants|want|asked|asking|requested|requesting|wanting
-    to join|play, prospective|potential|pending|interested|waiting PLAYER|people,
-    incoming ~ APPLICATION`,
-  SESSION: "session, game night, meetup, gamenight, get together, game day",
-  FEED: "feed, board, search results, home page|screen, homepage, main page|screen, results",
+    applicant, hopefuls, who|that ~ applied|applying|applies|signed-up|requested,
+    who|PERSON ~ wants|want|asked|asking|requested|requesting|wanting to join|play,
+    prospective|potential|pending|interested|waiting PLAYER|people, incoming ~ APPLICATION,
+    PERSON ~ want|wants in, PERSON ~ waiting on|for me|my,
+    waiting on|for me to ACCEPT|decide|answer|respond,
+    PERSON [has|have|had|is|are|who|that] applied|applying|applies, in ~ queue|line for MY_GAME,
+    applications|requests waiting, any bites|takers|interest, bites, takers,
+    the|a|my|this|new|any|each|one candidate, candidates, new|any apps, apps for MY_GAME`,
+  SESSION: `
+    session, game night, meetup, gamenight, get together, game day, partida, sitting`,
+  FEED: `
+    board, search results, home page|screen, homepage, main page|screen,
+    the|my|your|in|on|game feed, ^ feed, game list, list of games|campaigns`,
   DETAIL: `
     title, description, tone, tag, system, platform, details, blurb, summary, recurrence, frequency,
     duration, session length, genre, vtt, pitch`,
@@ -47,22 +63,28 @@ export const things = {
     seat, slot, spots, player count|limit|cap, party|group|table size, capacity, headcount,
     number|amount of players|people, max|maximum players`,
   PLAY_STYLE: `
-    beginner, newbie, newbies, noob, new player, casual, weekly, biweekly, monthly, online, homebrew,
-    long term, sandbox, lgbt, lgbtq, queer, friendly, fantasy, sci fi, scifi, voice, text based,
-    play by post, pbp, in person, osr, roleplay, rp, combat, spooky, scary, funny, chill, veteran`,
+    beginner, newbie, newbies, noob, new player, casual, weekly, biweekly, monthly, online,
+    homebrew, long term, sandbox, lgbt, lgbtq, queer, friendly, fantasy, sci fi, scifi, voice,
+    text based, play by post, pbp, in person, osr, roleplay, rp, combat, spooky, scary, funny,
+    chill, veteran, superhero, western, steampunk, noir, pirate, post apocalyptic, lighthearted,
+    relaxed, story|narrative driven|focused|heavy, drop in, short term, ongoing, adult, 18,
+    kid friendly, low|high level, space opera, urban fantasy, old school, crunchy, rules light|lite`,
 
   MESSAGE: "message, text, note, reply, comment, what I ~ typed|wrote|sent|said|type|write|send",
   CHAT: `
     chat, conversation, chatroom, channel, thread, room, messages, messaging, discussion, messenger,
-    lobby`,
+    lobby, common room, group space, forum, server for`,
   EMAIL: "email, mail, inbox, gmail, outlook, hotmail, yahoo, mailbox, icloud, protonmail",
   LINK: "link, url, hyperlink",
   INTERNET: `
     internet, wifi, signal, reception, connection, network, connectivity, mobile|cell|cellular data,
-    no|bad|lost|lose|poor service|data|bars, coverage, 4g, 5g, lte, hotspot, out of data, server`,
+    no|bad|lost|lose|poor service|data|bars, coverage, 4g, 5g, lte, hotspot, out of data, server,
+    net, connexion, broadband, bandwidth, vpn, wireless, airplane mode`,
   PHONE: "phone, device, iphone, android, tablet, ipad, mobile, lock screen, lockscreen",
 
-  CHARACTER: "character, pc, hero, heroine, oc, =adventurer, persona, alt, statblock",
+  CHARACTER: `
+    character, pc, hero, heroine, oc, =adventurer, persona, alt, statblock, personage, charac,
+    player character`,
   CLASS: `
     wizard, rogue, bard, cleric, druid, fighter, paladin, ranger, sorcerer, warlock, barbarian, monk,
     artificer, mage, witch, necromancer, investigator, gunslinger, alchemist, tiefling, elf, dwarf,
@@ -79,11 +101,20 @@ export const things = {
 
   ACCOUNT: "account, membership, registration, profile, login",
   PERSONAL_DATA: `
-    data, information, personal details|stuff, my details|records, everything about me, my existence,
-    everything ~ have|know|store|hold on|about me, trace|traces of me, my stuff|history|everything`,
+    data, information, personal details|stuff, my details|records, everything about me,
+    my existence, everything ~ have|know|store|hold on|about me, trace|traces of me,
+    my stuff|history|everything, my particulars|personal, your records|database|servers, datas`,
   PICTURE: `
     picture, photo, avatar, pfp, image, icon, portrait, selfie, headshot, avi, dp, photograph,
-    thumbnail, face, mugshot, userpic`,
+    thumbnail, face, mugshot, userpic, camera roll, gallery, silhouette, likeness, foto,
+    profile art`,
   LABEL: "label, tag, badge, marker, marked, flag, sign, notice, status, says, stamp, word, shows",
   APP: "app, on here, this site|platform|service|thing|place, in here, your system|servers|database",
+  ADVENTURE: `
+    curse of strahd, strahd, cos, ravenloft, barovia, phandelver, lost mine|mines, lmop, waterdeep,
+    dragon heist, avernus, icewind dale, frostmaiden, tomb of annihilation, saltmarsh, witchlight,
+    storm kings, eberron, spelljammer, planescape, dragonlance, faerun, forgotten realms,
+    wildemount, vecna, kingmaker, abomination vaults, nyarlathotep, dungeon crawl, megadungeon,
+    critical role, dimension 20, pbta, numenera, cypher, mausritter, vaesen, cairn, troika,
+    ironsworn, deadlands, paranoia, werewolf, fabula ultima, draw steel`,
 };

@@ -1,6 +1,6 @@
 import { entriesOf } from "../text/lists";
 import { readWords } from "../text/read";
-import { isInflected, stemOf } from "../text/stems";
+import { isDerived, isInflected, stemOf } from "../text/stems";
 
 /** Named lists of comma-separated patterns. The notation is in docs/bot-matching.md. */
 export type Concepts = Record<string, string>;
@@ -40,8 +40,6 @@ export function anyName(names: readonly string[]): string {
 
 /** Compiles keyword patterns, sharing every repeated part so that it is looked for only once. */
 export class Grammar {
-  /** Every word that some pattern spells out. */
-  readonly vocabulary = new Set<string>();
   /** Single words, by stem, exact form or mark. */
   readonly words = new Map<string, Pattern>();
   size = 0;
@@ -65,6 +63,9 @@ export class Grammar {
     if (source.includes("|")) return this.#choice(source.split("|"));
     if (/^[A-Z][A-Z_]*$/.test(source)) return this.#concept(source);
     if (source.includes("-")) return this.#sequence(source.split("-"));
+    if (!source.startsWith("=") && isDerived(source)) {
+      return this.#choice([exactKey(source), exactKey(`${source}s`)]);
+    }
     return this.#word(source);
   }
 
@@ -107,7 +108,6 @@ export class Grammar {
   #keyOf(source: string): string {
     const word = source.replace(/^=/, "");
     if (!/^[a-z\d.]+$/.test(word)) throw new Error(`"${source}" is not a keyword.`);
-    this.vocabulary.add(word);
     return source !== word || isInflected(word) ? exactKey(word) : stemOf(word);
   }
 

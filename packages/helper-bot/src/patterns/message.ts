@@ -3,8 +3,8 @@ import type { Word } from "../text/read";
 import { stemOf } from "../text/stems";
 import { exactKey, type Grammar, marks, type Pattern, type Step } from "./grammar";
 
-/** The words from `start` up to but not including `end`. */
-export type Span = { start: number; end: number };
+/** The words from `start` up to but not including `end`; `positions` leaves out those skipped. */
+export type Span = { start: number; end: number; positions: number[] };
 
 /** Words that may stand between any two words of a pattern. */
 const fillers = new Set(
@@ -16,12 +16,8 @@ const fillers = new Set(
 );
 const nowhere: readonly Span[] = [];
 
-export function positionsIn({ start, end }: Span): number[] {
-  return Array.from({ length: end - start }, (_, offset) => start + offset);
-}
-
-function addOnce(spans: Span[], start: number, end: number): void {
-  if (!spans.some((span) => span.start === start && span.end === end)) spans.push({ start, end });
+function isAmong(spans: Span[], start: number, end: number): boolean {
+  return spans.some((span) => span.start === start && span.end === end);
 }
 
 /** A message's words, ready to be asked where any pattern of a grammar occurs. */
@@ -39,7 +35,8 @@ export class Message {
     const note = (key: string, start: number, end: number): void => {
       const pattern = grammar.words.get(key);
       if (!pattern) return;
-      this.#found.set(pattern, [...(this.#found.get(pattern) ?? []), { start, end }]);
+      const span = { start, end, positions: start < end ? [start] : [] };
+      this.#found.set(pattern, [...(this.#found.get(pattern) ?? []), span]);
       this.#allow(pattern);
     };
     let solid = 0;
@@ -67,7 +64,7 @@ export class Message {
   }
 
   positionsOf(pattern: Pattern): number[] {
-    return this.find(pattern).flatMap(positionsIn);
+    return this.find(pattern).flatMap((span) => span.positions);
   }
 
   textAt(start: number, end: number): string {
@@ -88,7 +85,9 @@ export class Message {
     if (pattern.kind === "choice") {
       const spans: Span[] = [];
       for (const option of pattern.options) {
-        for (const { start, end } of this.find(option)) addOnce(spans, start, end);
+        for (const span of this.find(option)) {
+          if (!isAmong(spans, span.start, span.end)) spans.push(span);
+        }
       }
       return spans;
     }
@@ -108,7 +107,9 @@ export class Message {
     const extended = kind === "optional" ? [...spans] : [];
     for (const span of spans) {
       for (const next of nextSpans) {
-        if (this.#follows(span, next, gap)) addOnce(extended, span.start, next.end);
+        if (!this.#follows(span, next, gap) || isAmong(extended, span.start, next.end)) continue;
+        const positions = [...span.positions, ...next.positions];
+        extended.push({ start: span.start, end: next.end, positions });
       }
     }
     return extended;

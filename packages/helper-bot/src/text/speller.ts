@@ -6,17 +6,23 @@ import { possibleForms } from "./stems";
 /** Gives the word or words that were meant: the typed word itself unless it is a near miss. */
 export type Speller = (typed: string) => string[];
 
-type Candidate = { word: string; letters: number };
+/** Between two equally near words, a keyword is the likelier. */
+type Vocabulary = { keywords: string[]; otherWords: string[] };
 
-const shortestCorrected = 4;
+type Spelling = { word: string; letters: number };
+
+const shortestCorrected = 3;
 const longestCorrected = 24;
-const twoErrorsFrom = 8;
+
+/** What a slip costs beyond its errors. Swapped, doubled and dropped letters are the usual ones. */
+const surcharge = { otherStart: 0.5, otherEnd: 0.12, strayLetter: 0.3, missingLetter: 0.1 };
+const tieBreak = { notAKeyword: 0.35, notLonger: 0.05 };
 
 /** One bit for each letter used: a cheap way to rule out most candidates. */
-function letterSet(word: string): number {
+function spellingOf(word: string): Spelling {
   let letters = 0;
   for (let at = 0; at < word.length; at += 1) letters |= 1 << (word.charCodeAt(at) % 32);
-  return letters;
+  return { word, letters };
 }
 
 function hasMoreBitsThan(bits: number, most: number): boolean {
@@ -25,68 +31,79 @@ function hasMoreBitsThan(bits: number, most: number): boolean {
   return rest !== 0;
 }
 
-/** How unusual the slip is, in errors: swapped, doubled and dropped letters are the usual ones. */
-function oddness(typed: string, typedLetters: number, { word, letters }: Candidate): number {
-  const otherStart = typed[0] === word[0] ? 0 : 0.5;
-  const otherEnd = typed.at(-1) === word.at(-1) ? 0 : 0.12;
-  const strayLetter = (typedLetters & ~letters) === 0 ? 0 : 0.3;
-  const missingLetter = (letters & ~typedLetters) === 0 ? 0 : 0.1;
-  return otherStart + otherEnd + strayLetter + missingLetter;
+function surchargeFor(typed: Spelling, meant: Spelling): number {
+  return (
+    (typed.word[0] === meant.word[0] ? 0 : surcharge.otherStart) +
+    (typed.word.at(-1) === meant.word.at(-1) ? 0 : surcharge.otherEnd) +
+    ((typed.letters & ~meant.letters) === 0 ? 0 : surcharge.strayLetter) +
+    ((meant.letters & ~typed.letters) === 0 ? 0 : surcharge.missingLetter)
+  );
 }
 
-/** Short words and names have many neighbours, so they are forgiven only the usual slips. */
-function tolerance(typed: string, word: string): number {
-  if (typed.length === shortestCorrected) return word.length < typed.length ? 0 : 1.25;
-  if (typed.length === 5) return word.length < typed.length ? 1.35 : 1.55;
-  if (Math.max(typed.length, word.length) < twoErrorsFrom || typed.length < 7) return 1.95;
+/** The highest cost forgiven. Short words have many neighbours, names among them. */
+function tolerance(typed: string, meant: string): number {
+  if (typed.length === 3) return meant.length < typed.length ? 0 : 1.25;
+  if (typed.length === 4) return meant.length < typed.length ? 1.05 : 1.25;
+  if (typed.length === 5) return meant.length < typed.length ? 1.45 : 1.55;
+  if (typed.length === 6 || Math.max(typed.length, meant.length) < 8) return 1.95;
   return typed.length < 10 ? 2.45 : 2.65;
 }
 
-export function createSpeller(keywords: Iterable<string>): Speller {
-  const known = new Set<string>();
-  for (const keyword of keywords) {
-    known.add(keyword);
-    for (const form of possibleForms(keyword)) if (englishWords.has(form)) known.add(form);
-  }
-  const byLength = Array.from({ length: longestCorrected + 3 }, (): Candidate[] => []);
-  for (const word of known) byLength[word.length]?.push({ word, letters: letterSet(word) });
+function withForms(words: string[]): Set<string> {
+  return new Set(
+    [...new Set(words)].flatMap((word) => [
+      word,
+      ...possibleForms(word).filter((form) => englishWords.has(form)),
+      // The word list lacks the plurals of slang such as "admin".
+      ...(englishWords.has(word) ? [] : [`${word}s`]),
+    ]),
+  );
+}
 
-  function nearest(typed: string, errors: number): string | undefined {
-    const letters = letterSet(typed);
+export function createSpeller(vocabulary: Vocabulary): Speller {
+  const keywords = withForms(vocabulary.keywords);
+  const known = new Set([...keywords, ...withForms(vocabulary.otherWords)]);
+  const byLength = Array.from({ length: longestCorrected }, (): Spelling[] => []);
+  for (const word of known) byLength[word.length]?.push(spellingOf(word));
+
+  function nearest(word: string, errors: number): string | undefined {
+    const typed = spellingOf(word);
     let best: string | undefined;
-    let lowestCost = Infinity;
-    for (const candidates of byLength.slice(typed.length - errors, typed.length + errors + 1)) {
-      for (const candidate of candidates) {
-        if (hasMoreBitsThan(letters & ~candidate.letters, errors)) continue;
-        if (hasMoreBitsThan(candidate.letters & ~letters, errors)) continue;
-        const slip = oddness(typed, letters, candidate);
-        const allowed = Math.min(tolerance(typed, candidate.word), errors + 0.95);
-        if (errors + slip > allowed) continue;
-        const cost = damerauLevenshtein(typed, candidate.word).steps + slip;
-        if (cost > allowed || cost >= lowestCost) continue;
-        best = candidate.word;
-        lowestCost = cost;
+    let lowest = Infinity;
+    for (const candidates of byLength.slice(word.length - errors, word.length + errors + 1)) {
+      for (const meant of candidates) {
+        if (hasMoreBitsThan(typed.letters & ~meant.letters, errors)) continue;
+        if (hasMoreBitsThan(meant.letters & ~typed.letters, errors)) continue;
+        const extra = surchargeFor(typed, meant);
+        if (errors + extra > tolerance(word, meant.word)) continue;
+        const oddness =
+          extra +
+          (keywords.has(meant.word) ? 0 : tieBreak.notAKeyword) +
+          (meant.word.length > word.length ? 0 : tieBreak.notLonger);
+        if (oddness >= lowest || damerauLevenshtein(word, meant.word).steps > errors) continue;
+        best = meant.word;
+        lowest = oddness;
       }
     }
     return best;
   }
 
   function runTogether(typed: string): string[] | undefined {
-    for (let at = 2; at <= typed.length - 3; at += 1) {
+    const shortestFirst = /^(?:my|to|no|dm|gm)/.test(typed) ? 2 : 3;
+    for (let at = shortestFirst; at <= typed.length - 3; at += 1) {
       const halves = [typed.slice(0, at), typed.slice(at)];
-      const canStart = at > 2 || /^(?:my|to|no|dm|gm)/.test(typed);
-      if (canStart && halves.every((half) => known.has(half))) return halves;
+      if (halves.every((half) => keywords.has(half))) return halves;
     }
     return undefined;
   }
 
   return (typed) => {
     if (known.has(typed) || englishWords.has(typed)) return [typed];
-    if (typed.length > longestCorrected || !/^[a-z]+\d{0,2}$/.test(typed)) return [typed];
-    const unstretched = ["$1$1", "$1"].map((kept) => typed.replace(/(.)\1{2,}/g, kept));
-    const stretchedWord = unstretched.find((word) => known.has(word));
+    const shortened = ["$1$1", "$1"].map((kept) => typed.replace(/([a-z])\1{2,}/g, kept));
+    const stretchedWord = shortened.find((word) => known.has(word));
     if (stretchedWord) return [stretchedWord];
-    if (typed.length < shortestCorrected) return [typed];
+    if (typed.length < shortestCorrected || typed.length > longestCorrected) return [typed];
+    if (!/^[a-z]+\d{0,2}$/.test(typed)) return [typed];
     const oneErrorAway = nearest(typed, 1);
     if (oneErrorAway) return [oneErrorAway];
     return runTogether(typed) ?? [nearest(typed, 2) ?? typed];

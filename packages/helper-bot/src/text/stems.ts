@@ -25,6 +25,9 @@ const separateMeanings = tableOf(`
   hostile = hostile, timing = timing, evening|evenings = evening, opening|openings = opening,
   recently = recently, likely = likely, banner|banners = banner, classic|classical = classic,
   currently = currently, designer = designer, equipment = equipment, generic = generic,
+  participant|participants = participant, active = active, edition|editions = edition, past = past,
+  conversion = conversion, customer|customers = customer, informal = informal, quite = quite,
+  responsible|responsibility = responsible, initiative = initiative, polite|politely = polite,
   organic = organic, publication = publication, relative = relative, locally = locally
 `);
 
@@ -35,6 +38,13 @@ export function stemOf(word: string): string {
 /** "Applied" and "players" say more than "apply" and "player", so they match only themselves. */
 export function isInflected(word: string): boolean {
   return irregularForms.has(word) || (/(?:ed|ing|s)$/.test(word) && stemOf(word) !== word);
+}
+
+/** "Deletion" and "privately" share a stem with "delete" and "private", but not a meaning. */
+export function isDerived(word: string): boolean {
+  return (
+    /(?:ion|al|ance|ment|ful|ity|ator|ifier|ally|[^lp]ly)$/.test(word) && stemOf(word) !== word
+  );
 }
 
 /** The regular forms that a word could take; not all of them are English. */

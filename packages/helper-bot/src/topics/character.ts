@@ -2,8 +2,10 @@ import type { TopicKeywords } from "./topic";
 
 export const character: TopicKeywords = {
   concepts: {
-    BY_HAND:
-      "manually, manual, by hand, from scratch, myself, without ~ LINK|sheet|sync|syncing|SHEET_SITE, not use|have ~ SHEET_SITE",
+    BY_HAND: `
+      manually, manual, by hand, from scratch, myself, without ~ LINK|sheet|sync|syncing|SHEET_SITE,
+      not use|have ~ SHEET_SITE, no|without SHEET_SITE, type ~ in, not on|in SHEET_SITE, paper,
+      homebrew CHARACTER|class`,
   },
   decisive: [
     "CHARACTER|CLASS|STATS & BY_HAND",
@@ -24,13 +26,20 @@ export const character: TopicKeywords = {
     "level ~ MY_CHARACTER",
     "MY_CHARACTER ~ leveled|name|PICTURE|art",
     "howmanycharacters ~ I have|make|create|add|save|keep",
+    "BY_HAND & sheet|SHEET_SITE",
+    "NOT ~ use|have ~ str|dex|stats|ability-scores|six",
+    "need|require|required|skip|leave ~ stats",
+    "howmanycharacters & save|make|create|add|keep|allowed|profile & !BIO|NAME|APPLICATION|MESSAGE",
   ],
   fair: [
     "MY_CHARACTER",
-    "CREATE ~ CLASS",
+    "=add|=create|=enter|=save|=upload|make-my|put ~ CLASS",
     "my STATS",
     "STATS ~ optional|required|blank|empty|field|fields",
     "roll up ~ CHARACTER",
   ],
   weak: ["CHARACTER", "stats", "howmanycharacters"],
+  hints: `
+    CHARACTER|howmanycharacters, CLASS, STATS, CREATE|CHANGE|REMOVE|put|save,
+    card|roster|collection, BY_HAND, died|retired|dead|leveled, limit|maximum, on my profile|page`,
 };

@@ -2,7 +2,9 @@ import type { TopicKeywords } from "./topic";
 
 export const deleteAccount: TopicKeywords = {
   concepts: {
-    END: "REMOVE, close, deactivate, terminate, cancel, shut down, disable, end, closure, deactivation, erasure",
+    END: `
+      REMOVE, close, deactivate, terminate, cancel, shut down, disable, end, closure, deactivation,
+      erasure, strike`,
   },
   decisive: [
     "END [my] [user|personal|of-my] account|membership|PERSONAL_DATA & !SHEET_SITE|CHARACTER",
@@ -16,6 +18,9 @@ export const deleteAccount: TopicKeywords = {
     "LEAVE|done-with ~ APP & !notification|MESSAGE",
     "not want ~ account ~ anymore",
     "deleted user",
+    "END ~ my ~ PERSONAL_DATA|details ~ from",
+    "after|if|when|once ~ account ~ deleted|erased|gone",
+    "REMOVE me from ~ records|system|database|servers|books",
   ],
   strong: [
     "END ~ my ~ account|PERSONAL_DATA",
@@ -29,7 +34,21 @@ export const deleteAccount: TopicKeywords = {
     "how long ~~ keep|store|hold|retain ~ PERSONAL_DATA",
     "LEAVE|delete|disappear ~ permanently|forever|for-good & !GAME",
     "type|typing delete",
+    "want|get off|out-of APP",
+    "wipe|purge|nuke me",
+    "APP|account|profile & permanently|forever|for-good",
+    "no longer ~~ member|user|account & !GAME",
+    "what happens|happen & delete $",
+    "remove|erase|take me & !GAME|CHAT|APPLICANT|list & here|APP|completely|entirely",
+    "unsubscribe|resign|withdraw|retire from APP",
+    "how long & permanent|erased|wiped|purged",
+    "i am done|finished|through with APP",
+    "be|get deleted|erased & i & !GAME|MESSAGE|CHARACTER",
   ],
-  fair: ["uninstall", "delete $ & !GAME|CHARACTER|MESSAGE"],
+  fair: ["uninstall", "delete $ & !GAME|CHARACTER|MESSAGE|close"],
   weak: ["delete|erase|deactivate", "my data"],
+  hints: `
+    REMOVE|END, account|PERSONAL_DATA, records|database|servers|system,
+    permanently|forever|for-good|altogether|completely|entirely, APP, LEAVE|done|quit|goodbye,
+    privacy|personal, days|weeks & CHANGED_MIND|back`,
 };

@@ -2,8 +2,13 @@ import type { TopicKeywords } from "./topic";
 
 export const nextSession: TopicKeywords = {
   concepts: {
-    WHEN: "when, what time|day|date|night, which day|night, how long until|till|til|before, how soon, how many days|hours",
-    PLAY: "play, meet, gather, game, start, begin, kick off, on, up, roll",
+    WHEN: `
+      when, what time|day|date|night, which day|night, how long until|till|til|before, how soon,
+      how many days|hours, what|which hour, which|what evening|afternoon,
+      how many days|hours|sleeps until|till|til|before|to`,
+    PLAY: `
+      play, meet, gather, game, start, begin, kick off, on, up, roll, roll dice, sit down, convene,
+      reconvene, get together, playing`,
   },
   decisive: [
     "next|upcoming|coming SESSION & !LOOK_FOR-a|any|RESCHEDULE|CANNOT",
@@ -11,12 +16,13 @@ export const nextSession: TopicKeywords = {
     "WHEN do|are|am|will|should|is I ~ PLAY|playing|meeting",
     "WHEN ~ MY_GAME|MY-SESSION|MY-SYSTEM & !WHEN-I|posted|DECIDED",
     "do|have I ~ have|got ~ GAME|SESSION|anything|SYSTEM|something|plans & DAY|coming|scheduled|soon|planned|later|upcoming|booked",
-    "are|am I ~ playing|meeting|on|gaming|booked|scheduled & DAY|still|soon|next|later",
+    "are|am I ~ playing|meeting|gaming|booked|scheduled & DAY|still|soon|next|later",
+    "are we on DAY|for|later|$",
   ],
   strong: [
     "my|our schedule|calendar|agenda|sessions|timetable|lineup",
     "my|our ~ GAME|SESSION schedule|calendar|times|dates",
-    "WHEN is|does|are|was|do|will|until ~ SESSION|game|campaign|oneshot|SYSTEM|party|group",
+    "WHEN is|does|are|was|do|will|until ~ SESSION|game|campaign|oneshot|SYSTEM|party|group !CHAT",
     "how long until|till|til|before ~ PLAY|SESSION",
     "next|upcoming game|games|campaign & !find|LOOK_FOR",
     "MY_GAME|MY-SESSION & DAY|soonest|coming-up|next & is|are|what|which|when|show",
@@ -27,13 +33,34 @@ export const nextSession: TopicKeywords = {
     "WHEN I play|meet|playing|meeting",
     "is ~ DAY ~ SESSION",
     "is it SESSION|SYSTEM-night",
+    "WHEN is my|our next",
+    "WHEN am|do|are|will I ~ run|running|gming|dming|host|hosting",
+    "MY_GAME|SESSION|we ~ playing|started|on|happening|live right-now|now|yet",
+    "am i late|missing",
+    "playing now",
+    "what is coming-up|next|scheduled|lined-up|planned [for] me|us",
+    "what is coming up",
+    "WHEN am|are I due|expected|needed|supposed",
+    "do|does|will we|my-party|my-group play|meet & DAY",
+    "missed|miss ~ SESSION|game & i",
+    "WHEN is|was it & GAME|SESSION",
+    "countdown",
+    "my games|sessions|campaigns DAY",
+    "on|off week",
+    "which ~ GAME|one ~ first|next|sooner|soonest|comes-up & my|i-am-in",
+    "WHEN ~ I ~ supposed|meant|due|expected",
+    "WHEN I PLAY $",
   ],
   fair: [
     "SESSION ~ DAY|time|date|schedule|start|soon|countdown",
     "what ~ coming-up|scheduled|next $",
     "upcoming",
     "did i miss ~ SESSION|game",
-    "WHEN is next",
+    "WHEN is next [one] $",
   ],
-  weak: ["schedule|calendar|agenda", "SESSION"],
+  weak: ["schedule|calendar|agenda", "SESSION & !zero"],
+  hints: `
+    WHEN, SESSION|MY_GAME|the-table|we-play|i-play, next|upcoming|soonest|coming-up|comes-up|first,
+    DAY|which-evening|which-TIME_OF_DAY, supposed|due|scheduled|booked|planned,
+    remind|forgot|lost-track|remember, on|off week, schedule|calendar|diary, roll dice, again`,
 };

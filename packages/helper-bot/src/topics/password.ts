@@ -2,8 +2,9 @@ import type { TopicKeywords } from "./topic";
 
 export const password: TopicKeywords = {
   concepts: {
-    PASSWORD:
-      "password, passcode, passphrase, credentials, creds, my|forgot|reset|new|wrong pass, login details|information",
+    PASSWORD: `
+      password, passcode, passphrase, credentials, creds, my|forgot|reset|new|wrong pass,
+      login details|information, secret word|code|key, pass code|phrase|key, access code|key`,
   },
   decisive: [
     "PASSWORD & forgot|forget|reset|CHANGE|lost|WRONG|BROKEN|remember|recover|new|my|EMAIL|LINK|long",
@@ -21,7 +22,11 @@ export const password: TopicKeywords = {
     "HOW_TO LOGIN",
     "logged|signed|kicked|logging|signing|logs [me] out & !PARTY",
     "lost access ~ account",
+    "reject|refuse|accept|take|recognize ~ my LOGIN",
   ],
   fair: ["LOGIN", "CANNOT get in $", "not let|letting me in & APP|account|it"],
   weak: ["logout", "reset"],
+  hints: `
+    LOGIN, forgot|forget|remember|blanking|memory, account, CANNOT|locked, WRONG|invalid|rejected,
+    reset|recover, get in|back, attempts|tries`,
 };

@@ -1,9 +1,11 @@
 /** From the most telling to the least; see docs/bot-matching.md for what each can outweigh. */
 export const strengths = ["decisive", "strong", "fair", "weak"] as const;
 
-export type Strength = (typeof strengths)[number];
+export type Strength = (typeof strengths)[number] | "hint";
 
 /** A topic's cues by strength, and any concepts that only this topic needs. */
-export type TopicKeywords = Partial<Record<Strength, string[]>> & {
+export type TopicKeywords = Partial<Record<(typeof strengths)[number], string[]>> & {
+  /** Comma-separated words that prove nothing alone, but add up. */
+  hints: string;
   concepts?: Record<string, string>;
 };
