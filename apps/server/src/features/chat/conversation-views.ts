@@ -1,0 +1,66 @@
+import type { Conversation, PublicUser } from "@tabletop/domain";
+import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+
+import type { Context } from "../../context";
+import { subquery } from "../../database/queries";
+import { conversations, listings, memberships, messages } from "../../database/schema";
+import { isBlocked } from "../users/blocks";
+import { botId, publicUserOf } from "../users/public-user";
+import { findMessages } from "./message-views";
+
+const members = subquery<PublicUser[]>(sql`
+  select json_agg(${publicUserOf(sql`seat.user_id`)} order by seat.user_id = ${listings.gmId} desc, seat.joined_at, seat.user_id)
+  from memberships seat where seat.conversation_id = ${conversations.id}`);
+
+const unreadCount = subquery<number>(sql`
+  select count(*)::int from messages unread
+  where unread.conversation_id = ${conversations.id} and unread.seq > ${memberships.lastReadSeq}
+    and unread.sender_id <> ${memberships.userId} and not unread.hidden`);
+
+const lastMessageId = subquery<string | null>(sql`
+  select latest.id from messages latest
+  where latest.conversation_id = ${conversations.id} and (not latest.hidden or latest.sender_id = ${memberships.userId})
+  order by latest.seq desc limit 1`);
+
+function pinnedThenLatest(one: Conversation, other: Conversation): number {
+  const activeAt = ({ lastMessage, createdAt }: Conversation): number =>
+    Date.parse(lastMessage?.createdAt ?? createdAt);
+  return Number(other.pinned) - Number(one.pinned) || activeAt(other) - activeAt(one);
+}
+
+/** The viewer's conversations that match `where`: the bot's first, then by latest activity. */
+export async function conversationViews(
+  context: Context,
+  viewerId: string,
+  where?: SQL,
+): Promise<Conversation[]> {
+  const rows = await context.db
+    .select({
+      ...getTableColumns(conversations),
+      listingTitle: listings.title,
+      gmId: listings.gmId,
+      lastReadSeq: memberships.lastReadSeq,
+      blocked: isBlocked(conversations.firstUserId, conversations.secondUserId),
+      members,
+      unreadCount,
+      lastMessageId,
+    })
+    .from(memberships)
+    .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
+    .leftJoin(listings, eq(listings.id, conversations.listingId))
+    .where(and(eq(memberships.userId, viewerId), where));
+
+  const lastIds = rows.map((row) => row.lastMessageId).filter((id) => id !== null);
+  const lastMessages = await findMessages(context, viewerId, inArray(messages.id, lastIds));
+  const lastByConversation = new Map(
+    lastMessages.map((message) => [message.conversationId, message]),
+  );
+  return rows
+    .map((row) => ({
+      ...row,
+      title: row.listingTitle ?? row.members.find(({ id }) => id !== viewerId)?.displayName ?? "",
+      pinned: row.members.some(({ id }) => id === botId),
+      lastMessage: lastByConversation.get(row.id) ?? null,
+    }))
+    .sort(pinnedThenLatest);
+}

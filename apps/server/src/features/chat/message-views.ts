@@ -1,0 +1,56 @@
+import { listing, type Help, type Listing, type Message, type PublicUser } from "@tabletop/domain";
+import { getTableColumns, type SQL } from "drizzle-orm";
+
+import type { Context } from "../../context";
+import { messages, type StoredHelp } from "../../database/schema";
+import { listingCardsById } from "../listings/listing-cards";
+import { publicUserOf } from "../users/public-user";
+
+export type MessageRow = typeof messages.$inferSelect & { sender: PublicUser };
+
+export const messageFields = {
+  ...getTableColumns(messages),
+  sender: publicUserOf(messages.senderId),
+};
+
+function toHelp(
+  { topic, choices, buttons, listingIds }: StoredHelp,
+  cards: Map<string, Listing>,
+): Help {
+  const visible = listingIds.map((id) => cards.get(id)).filter((card) => card !== undefined);
+  // Socket events pass through no response schema, so the server's own columns are dropped here.
+  return { topic, choices, buttons, listings: visible.map((card) => listing.parse(card)) };
+}
+
+export function toMessage(
+  { help, ...row }: MessageRow,
+  cards = new Map<string, Listing>(),
+): Message {
+  return help ? { ...row, help: toHelp(help, cards) } : row;
+}
+
+/** Messages with the bot's cards read fresh, so that a hidden or deleted listing drops out. */
+export async function toMessages(
+  context: Context,
+  viewerId: string,
+  rows: MessageRow[],
+): Promise<Message[]> {
+  const cards = await listingCardsById(
+    context,
+    viewerId,
+    rows.flatMap(({ help }) => help?.listingIds ?? []),
+  );
+  return rows.map((row) => toMessage(row, cards));
+}
+
+export async function findMessages(
+  context: Context,
+  viewerId: string,
+  where: SQL | undefined,
+): Promise<Message[]> {
+  return toMessages(
+    context,
+    viewerId,
+    await context.db.select(messageFields).from(messages).where(where),
+  );
+}

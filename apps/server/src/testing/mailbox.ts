@@ -1,0 +1,29 @@
+import { existsSync, readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+
+import { simpleParser } from "mailparser";
+import { vi } from "vitest";
+
+/** The mail that a server without SMTP wrote for this user, oldest first. */
+export async function mailFor(dataDir, userId) {
+  const folder = path.join(dataDir, "mail");
+  const names = existsSync(folder) ? readdirSync(folder).sort() : [];
+  const theirs = names.filter((name) => name.includes(userId) && name.endsWith(".eml"));
+  return Promise.all(theirs.map((name) => simpleParser(readFileSync(path.join(folder, name)))));
+}
+
+/** Waits for at least `count` links to the page (`verify` or `reset-password`), and gives their tokens. */
+export function mailedTokens(dataDir, userId, page, count = 1) {
+  const link = new RegExp(`/app/${page}\\?token=([\\w-]+)`);
+  return vi.waitFor(
+    async () => {
+      const tokens = (await mailFor(dataDir, userId)).flatMap(
+        ({ text }) => link.exec(text)?.[1] ?? [],
+      );
+      if (tokens.length < count)
+        throw new Error(`Only ${tokens.length} of ${count} ${page} mails came`);
+      return tokens;
+    },
+    { timeout: 15_000, interval: 10 },
+  );
+}
