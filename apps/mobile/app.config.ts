@@ -45,7 +45,7 @@ const config: ExpoConfig = {
   experiments: {
     reactCompiler: true,
     typedRoutes: true,
-    // Set only by `export:web`: the server hosts that build below the API.
+    // Set only for the web build, which the server hosts below the API.
     baseUrl: process.env.WEB_BASE_PATH,
   },
 };

@@ -1,6 +1,6 @@
 import { createInstance } from "i18next";
 
-import en from "./locales/en.json";
+import en from "./locales/en.json" with { type: "json" };
 
 type Texts = typeof en;
 export type FieldName = keyof Texts["field"];

@@ -2,7 +2,8 @@ import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { simpleParser } from "mailparser";
-import { vi } from "vitest";
+
+import { eventually } from "./eventually";
 
 /** The mail that a server without SMTP wrote for this user, oldest first. */
 export async function mailFor(dataDir, userId) {
@@ -15,15 +16,12 @@ export async function mailFor(dataDir, userId) {
 /** Waits for at least `count` links to the page (`verify` or `reset-password`), and gives their tokens. */
 export function mailedTokens(dataDir, userId, page, count = 1) {
   const link = new RegExp(`/app/${page}\\?token=([\\w-]+)`);
-  return vi.waitFor(
-    async () => {
-      const tokens = (await mailFor(dataDir, userId)).flatMap(
-        ({ text }) => link.exec(text)?.[1] ?? [],
-      );
-      if (tokens.length < count)
-        throw new Error(`Only ${tokens.length} of ${count} ${page} mails came`);
-      return tokens;
-    },
-    { timeout: 15_000, interval: 10 },
-  );
+  return eventually(async () => {
+    const tokens = (await mailFor(dataDir, userId)).flatMap(
+      ({ text }) => link.exec(text)?.[1] ?? [],
+    );
+    if (tokens.length < count)
+      throw new Error(`Only ${tokens.length} of ${count} ${page} mails came`);
+    return tokens;
+  });
 }

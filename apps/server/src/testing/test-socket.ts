@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 
 import { io } from "socket.io-client";
-import { vi } from "vitest";
+
+import { eventually } from "./eventually";
 
 /** A connected socket that records what it hears. Rejects when the handshake is refused. */
 export async function connectSocket(url, token) {
@@ -22,14 +23,11 @@ export async function connectSocket(url, token) {
     heard,
     /** Waits for an event of that name whose payload passes the test. */
     hears: (name, test = () => true) =>
-      vi.waitFor(
-        () => {
-          const payloads = heard(name).filter(test);
-          if (payloads.length === 0) throw new Error(`No matching ${name} came`);
-          return payloads[0];
-        },
-        { timeout: 10_000, interval: 5 },
-      ),
+      eventually(() => {
+        const payloads = heard(name).filter(test);
+        if (payloads.length === 0) throw new Error(`No matching ${name} came`);
+        return payloads[0];
+      }),
     /** Resolves to the ack. */
     send: (conversationId, body, clientId = randomUUID()) =>
       socket.timeout(15_000).emitWithAck("message:send", { conversationId, clientId, body }),

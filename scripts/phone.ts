@@ -1,0 +1,24 @@
+import { existsSync } from "node:fs";
+
+import { lanNetwork } from "lan-network";
+
+import { buildFolder, commandIn, mobileFolder, run } from "./project";
+
+if (existsSync(".env")) process.loadEnvFile();
+
+const { address } = await lanNetwork();
+const serverUrl = `http://${address}:${process.env.PORT || 3000}`;
+
+// Either one ending stops the other. Expo keeps the keyboard, for its own shortcuts.
+const stop = new AbortController();
+const together = { cancelSignal: stop.signal, reject: false };
+const { exitCode } = await Promise.race([
+  run({
+    ...together,
+    stdio: ["ignore", "inherit", "inherit"],
+    env: { HOST: "0.0.0.0", PUBLIC_URL: serverUrl },
+  })`node ${commandIn(buildFolder)} serve`,
+  run({ ...together, cwd: mobileFolder, env: { EXPO_PUBLIC_SERVER_URL: serverUrl } })`expo start`,
+]);
+stop.abort();
+process.exitCode = exitCode;
