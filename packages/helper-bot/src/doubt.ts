@@ -9,7 +9,7 @@ const perForeignWord = 1.25;
 /** In "my vacuum" the foreign word is the very thing asked about. */
 const perForeignThing = 2.3;
 const mostForForeignWords = 6;
-const perOffTopicWord = 3.5;
+const perOffTopicWord = 4.5;
 const mostOffTopicWords = 2;
 /** Just enough to stop one weak cue from speaking for a long message. */
 const forLength = 0.75;

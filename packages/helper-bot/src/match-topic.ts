@@ -62,9 +62,10 @@ function evidenceFor(message: Message, scores: TopicScore[], doubt: Doubt): Evid
 export function matchTopic(text: string): TopicMatch {
   const message = readMessage(text);
   const scores = scoreTopics(message);
-  const explained = scores
-    .flatMap(({ cues }) => cues)
-    .flatMap(({ cue, positions }) => (cue.strength === "hint" ? [] : positions));
+  const explained = scores.flatMap(({ cues }, place) =>
+    // Hints are loose, so only the leading topic's may vouch for a word.
+    cues.flatMap(({ cue, positions }) => (cue.strength === "hint" && place > 0 ? [] : positions)),
+  );
   const doubt = doubtAbout(message, explained);
   const evidence = evidenceFor(message, scores, doubt);
 

@@ -15,13 +15,20 @@ export type TopicScore = {
   cues: MatchedCue[];
 };
 
-const pointsFor: Record<Strength, number> = { decisive: 10, strong: 8, fair: 6, weak: 4, hint: 2 };
+const pointsFor: Record<Strength, number> = {
+  naming: 11.5,
+  decisive: 10,
+  strong: 8,
+  fair: 6,
+  weak: 4,
+  hint: 2,
+};
 const perFurtherCue = 0.5;
 const mostFurtherCues = 2;
 /** However many hints agree, they stay below one strong cue. */
 const mostFromHints = 7;
 const perMatchedWord = 0.1;
-const forBeingAskedAbout = 1.5;
+const forBeingAskedAbout = 2.25;
 
 const asking = grammar.compile("ASKING");
 

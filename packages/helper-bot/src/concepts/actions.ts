@@ -2,7 +2,7 @@
 export const actions = {
   CREATE: `
     create, make, add, new, build, set up, setup, start, put up|in|together, write, enter, input,
-    fill in|out, type in, draft, register, whip up, spin up, submit`,
+    fill in|out, type in, draft, register, whip up, spin up, submit, record, log, roll|rolled up`,
   CHANGE: `
     change, edit, update, modify, alter, adjust, tweak, fix, correct, revise, amend, rewrite, redo,
     reword, swap, switch, replace, rename, customize, manage, set, reset, redesign, retitle`,
@@ -12,7 +12,7 @@ export const actions = {
   REMOVE: `
     delete, remove, erase, wipe, get rid, nuke, purge, destroy, scrap, trash, discard, ditch, axe,
     take down|off|away, takedown, clear, scrub, deletion, removal, yeet, bin, eliminate, obliterate,
-    expunge, kill, dump, drop, suppress, cancellate, be rid`,
+    expunge, kill, dump, drop, suppress, cancellate, be rid, burn, torch, vaporize, annihilate`,
   CANCEL: `
     cancel, cancellation, undo, revoke, retract, rescind, take|pull back, take it back, reverse,
     recall, unsend, abort, call off, void, revert, unsubmit, pull, yank, scratch, nix, annul,
@@ -33,7 +33,10 @@ export const actions = {
     offer myself, get involved, get ~ invite, shoot my shot, toss ~ hat|name, raise my hand,
     make ~ bid, to|i play in GAME, enter in|into|to GAME, =like|want one of ~ SEAT,
     =get|getting in|into|onto, to|can|i candidate for|to, postulate, register ~ as player,
-    enroll|enrol myself, put myself up|forward, present myself, sign myself`,
+    enroll|enrol myself, put myself up|forward, present myself, sign myself, inscription,
+    submit|propose|nominate|suggest myself, enrollment, enrolment,
+    gain ~ admittance|admission|entry, get on ~ list|roster, shot|chance at ~ SEAT, give me ~ SEAT,
+    lock ~ in, ask in, be in ~ parties|games|campaigns, WANT be in GAME`,
   APPLIED: `
     applied, signed up for|to, asked|requested to join|play, requested ~ SEAT,
     sent|submitted|made ~ APPLICATION, put in ~ APPLICATION, threw ~ hat, asked for|about ~ SEAT,
@@ -48,7 +51,9 @@ export const actions = {
     disband, give|free up my SEAT, vacate, forfeit, relinquish, withdraw, withdrawal, drop from,
     peace out, bounce from, nope out, excuse myself, bow|get out of, walk from, take my leave,
     extricate, cut ties, ghost ~ PARTY, break up with, retire from,
-    be removed|released|excused from, go out from|of, dip !into, i am out $, =leave, leaving, left`,
+    be removed|released|excused from, go out from|of, dip !into, i am out $, =leave, leaving, left,
+    ragequit, rage quit, ditch ~ GAME|one, get me out of, desist, get off ~ roster|list|GAME,
+    stop with ~ GAME, no longer playing|play in, drop GAME, retire my APPLICATION`,
   HOST: `
     host, run, gm, dm, organize, referee, lead, narrate, facilitate, storytell, put together,
     put on, refereed, be behind ~ screen, get behind ~ screen, master`,
@@ -75,9 +80,9 @@ export const actions = {
     find, look|search|hunt ~ for, search, browse, seek, discover, explore, recommend, suggest, lf,
     show me, recommendation, suggestion, hook me up, match me, point me, scout, in the market for`,
   CONTACT: `
-    message, contact, talk|speak|write|chat to|with, reach, text, get in touch, get ~ hold of, ahold,
-    hit ~ up, whisper, inbox, pm, communicate, send|drop|shoot|leave ~ MESSAGE|line|word, ping,
-    say hi|hello|hey to, reply|respond to, write, get back to`,
+    message, contact, talk|speak|write|chat to|with, reach, text, get in touch, get ~ hold of,
+    ahold, hit ~ up, whisper, inbox, pm, communicate, send|drop|shoot|leave ~ MESSAGE|line|word,
+    ping, say hi|hello|hey to, reply|respond to, write, get back to, correspond with`,
   TALK: `
     talk, chat, speak, message, discuss, communicate, coordinate, converse, text, write,
     say hi|hello, hang out, introduce myself, plan, tell, reach, contact, announce, confer, banter,

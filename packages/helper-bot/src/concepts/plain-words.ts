@@ -50,4 +50,7 @@ export const plainWords = wordsOf(`
   automatic art live world vibe vibes ngl imo fr bestie fam kindly pray regard sir madam dear
   thereof hand hands fizzled fizzle ended mark lodge gotta straight outright
   intro expire bored confirm banner website site
+  idea mid cover covering fell fall apart repeat duplicate secret dream pin lurk ex aight sorta
+  gonna lowkey highkey deadass ong bet rip oof welp huh eh meh
+  assume shot lock front dead clean house length letter enquire inquire decision
 `);

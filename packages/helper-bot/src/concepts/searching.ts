@@ -22,8 +22,9 @@ export const searching = {
   /** These hold a refusing word and refuse nothing. */
   NOT_A_REFUSAL: "why not, there no|not, not mind|find|see, if not",
 
-  ANY_DAY:
-    "=any|whatever|whichever|every|other|another day|night|time|weekday, anytime, whenever, all days, day ~ not matter",
+  ANY_DAY: `
+    =any|whatever|whichever|every|other|another day|night|time|weekday, anytime, whenever, all days,
+    day ~ not matter`,
   ANY_SYSTEM:
     "=any|whatever|whichever|every|other|another system|ruleset|edition, all systems, system ~ not matter",
   ANY_PLATFORM:

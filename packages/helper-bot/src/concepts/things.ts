@@ -16,14 +16,15 @@ export const things = {
     this guy|user|person|player|dude|gm|dm|girl|account, a user|guy|stranger|player|member`,
   STAFF: `
     mod, moderator, moderation, admin, administrator, staff, support team, customer service|support,
-    real person|human, human, dev, developer, someone|person in charge, safety team, helpdesk`,
+    real person|human, human, dev, developer, someone|person in charge, safety team, helpdesk,
+    who moderates|polices`,
 
   GAME: `
     game, campaign, table, oneshot, adventure, chronicle, westmarch, LISTING, party, group, lfg,
     rpg, ttrpg, module, one off, playgroup`,
   LISTING: `
     listing, posting, my|a|the|this|that|our|lfg|lfp|game|campaign|new|old post|posts,
-    my|a|an|the announce|announcement`,
+    my|a|an|the announce|announcement, my notice`,
   PARTY: `
     party, group, table, campaign, team, crew, squad, game, guild, gang, fellowship, partymates,
     tablemates, groupmates, teammates, companions, comrades, the|our|my company, troupe, coterie,
@@ -41,7 +42,7 @@ export const things = {
   APPLICATION: `
     application, request, submission, join request, signups, my app|apps to|for|was|got|still,
     my apps, candidature, candidacy, petition, my submission|bid|entry|inscription, my pitch to,
-    demand to join, solicitation`,
+    demand to join, solicitation, my demand, on|about|of my app $`,
   APPLICANT: `
     applicant, hopefuls, who|that ~ applied|applying|applies|signed-up|requested,
     who|PERSON ~ wants|want|asked|asking|requested|requesting|wanting to join|play,
@@ -50,15 +51,16 @@ export const things = {
     waiting on|for me to ACCEPT|decide|answer|respond,
     PERSON [has|have|had|is|are|who|that] applied|applying|applies, in ~ queue|line for MY_GAME,
     applications|requests waiting, any bites|takers|interest, bites, takers,
-    the|a|my|this|new|any|each|one candidate, candidates, new|any apps, apps for MY_GAME`,
+    the|a|my|this|new|any|each|one candidate, candidates, new|any apps, apps for MY_GAME, bitten,
+    PERSON who ~ want|wants ~ JOIN|enter, people|PLAYER|ones i ~ DECIDED, join requests`,
   SESSION: `
-    session, game night, meetup, gamenight, get together, game day, partida, sitting`,
+    session, game night, meetup, gamenight, get together, game day, partida`,
   FEED: `
     board, search results, home page|screen, homepage, main page|screen,
     the|my|your|in|on|game feed, ^ feed, game list, list of games|campaigns`,
   DETAIL: `
     title, description, tone, tag, system, platform, details, blurb, summary, recurrence, frequency,
-    duration, session length, genre, vtt, pitch`,
+    duration, session length, genre, vtt, pitch, length of ~ SESSION, particulars`,
   SEAT_COUNT: `
     seat, slot, spots, player count|limit|cap, party|group|table size, capacity, headcount,
     number|amount of players|people, max|maximum players`,
@@ -79,17 +81,19 @@ export const things = {
   INTERNET: `
     internet, wifi, signal, reception, connection, network, connectivity, mobile|cell|cellular data,
     no|bad|lost|lose|poor service|data|bars, coverage, 4g, 5g, lte, hotspot, out of data, server,
-    net, connexion, broadband, bandwidth, vpn, wireless, airplane mode`,
+    net, connexion, broadband, bandwidth, vpn, wireless, airplane mode, data mobile, without data`,
   PHONE: "phone, device, iphone, android, tablet, ipad, mobile, lock screen, lockscreen",
 
   CHARACTER: `
     character, pc, hero, heroine, oc, =adventurer, persona, alt, statblock, personage, charac,
     player character`,
   CLASS: `
-    wizard, rogue, bard, cleric, druid, fighter, paladin, ranger, sorcerer, warlock, barbarian, monk,
-    artificer, mage, witch, necromancer, investigator, gunslinger, alchemist, tiefling, elf, dwarf,
-    halfling, gnome, orc, dragonborn, aasimar, tabaxi, goliath, drow, warforged, genasi, kobold,
-    firbolg, kenku, barb, pally, sorc`,
+    wizard, rogue, bard, cleric, druid, fighter, paladin, ranger, sorcerer, warlock, barbarian,
+    monk, artificer, mage, witch, necromancer, investigator, gunslinger, alchemist, tiefling, elf,
+    dwarf, halfling, gnome, orc, dragonborn, aasimar, tabaxi, goliath, drow, warforged, genasi,
+    kobold, firbolg, kenku, barb, pally, sorc, magic user, thief, assassin, swashbuckler, champion,
+    oracle, summoner, magus, sorceress, knight, warrior, healer, netrunner, half elf|orc, kindred,
+    lizardfolk`,
   MY_CHARACTER: "MY ~ CHARACTER|CLASS",
   STATS: `
     stat, ability scores|score, attribute, class, level, multiclass, subclass, str, dex, con, wis,

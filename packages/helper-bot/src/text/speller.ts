@@ -45,8 +45,9 @@ function tolerance(typed: string, meant: string): number {
   if (typed.length === 3) return meant.length < typed.length ? 0 : 1.25;
   if (typed.length === 4) return meant.length < typed.length ? 1.05 : 1.25;
   if (typed.length === 5) return meant.length < typed.length ? 1.45 : 1.55;
-  if (typed.length === 6 || Math.max(typed.length, meant.length) < 8) return 1.95;
-  return typed.length < 10 ? 2.45 : 2.65;
+  // People who spell by ear get the start of a word right.
+  if (typed.length >= 10 || typed.slice(0, 4) === meant.slice(0, 4)) return 2.65;
+  return typed.length === 6 || Math.max(typed.length, meant.length) < 8 ? 1.95 : 2.45;
 }
 
 function withForms(words: string[]): Set<string> {

@@ -6,7 +6,7 @@ const notations: [RegExp, string][] = [
   [/(?:https?:\/\/)?(?:www\.)?\b(?:dndbeyond\.com|ddb\.ac)\S*/g, " dndbeyond link "],
   [/https?:\/\/\S+/g, " link "],
   [/\b[\w.+-]{1,64}@[\w-]+\.[\w.]+/g, " email "],
-  [/\bd ?[&n] ?d\b/g, "dnd"],
+  [/\ba?d ?[&n] ?d\b/g, "dnd"],
   [/(?:[+−]|\B-|\b(?:plus|minus)) ?(?:[12]|one|two) ?days?\b|\([+−-][12]\)/g, " daytag "],
   [/\b\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\b|\b\d{1,2}:\d\d\b/g, " oclock "],
   [/\bw\/o\b/g, " without "],

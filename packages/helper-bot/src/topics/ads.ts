@@ -8,7 +8,7 @@ export const ads: TopicKeywords = {
       publicity, advertizing, advertizement, propaganda, spons, sales pitch, product placement,
       many|these|the|no|of|remove|stop|see|seeing|with|without|off|showing|why adds, ^ adds $,
       shill, shilling, hawking, peddling, flogging, plugging, upsell, upsells,
-      paid posts|content|cards|placement, reclame`,
+      paid posts|content|cards|placement, reclame, adds everywhere|are|keep`,
   },
   decisive: [
     "ads|adverts|advertisements|commercials|advertisers|sponsored|adblock|adblocker|adfree",
@@ -25,6 +25,8 @@ export const ads: TopicKeywords = {
     "FEED|card|cards|scroll|scrolling|between & sell|selling|buy|product|shop|brand|store|sales|marketing",
     "cards|posts|things|tiles ~ not games|listings|campaigns",
     "advertise my ~ shop|store|business|product|brand|kickstarter",
+    "pay ~ REMOVE|hide|stop ~ these|them|those",
+    "banner|banners|cards|popups ~ selling",
   ],
   fair: [
     "premium|paid|pro version|tier|plan|subscription|option",

@@ -2,8 +2,9 @@ import type { TopicKeywords } from "./topic";
 
 export const apply: TopicKeywords = {
   concepts: {
-    THAT_GAME: `this|that|their|his|her|someones|elses ~ GAME, GAME I ~ like|want|found|saw|love,
-    found|saw|spotted|seen|see|eyeing ~ GAME`,
+    THAT_GAME: `
+      this|that|their|his|her|someones|elses ~ GAME, GAME I ~ like|want|found|saw|love,
+      GAME of other|another PERSON, found|saw|spotted|eyeing ~ GAME, =see a|an|this ~ GAME`,
   },
   decisive: [
     "apply button|box|form|message|option|screen",
@@ -17,12 +18,12 @@ export const apply: TopicKeywords = {
     "attach|include|pick|choose|select|add|use|bring|need ~ CLASS ~~ application|apply",
     "how-long|lengthlimit|limit|cap|max|howmanycharacters & application message|text|note",
     "do|does|must ~ GM ~ have-to|need-to ACCEPT me",
-    "do i ~ need|have-to ~ approval|approved|accepted|invite",
+    "do i ~ need|have-to ~ approval|approved|accepted|invite & !HOST|PUBLISH",
   ],
   strong: [
     "=apply|applying to|for|on|at ~ GAME|SEAT|SYSTEM|one|multiple|several|it",
     "=apply|applying ~ again|twice|multiple",
-    "HOW_TO =apply",
+    "HOW_TO =apply !a|an",
     "CANNOT ~ =apply|=join",
     "HOW_TO JOIN ~ GAME|SESSION|SYSTEM & !DAY",
     "HOW_TO JOIN [it|one|them|in] $ & !what-can-i",
@@ -38,7 +39,7 @@ export const apply: TopicKeywords = {
     "application message|note|text|form",
     "JOIN ~ several|multiple|two|many|more-than-one ~ GAME & !joined|APPLIED",
     "JOIN ~ from ~ card|FEED",
-    "SEAT & =like|want|take|have one|it|in|that & !AS_GM|back",
+    "SEAT & =like|want|take|have one|it|in|that & !AS_GM|back|APPLICANT",
     "HOW_TO respond|reply|answer ~ LISTING|lfp|GM-ad",
     "HOW_TO be in|on THAT_GAME",
     "ask|asking for SEAT & !APPLIED",
@@ -49,6 +50,15 @@ export const apply: TopicKeywords = {
     "intro|introduction|pitch|introduce & JOIN",
     "dibs",
     "JOIN ~ the ~ GAME & !APPLIED|joined",
+    "GM ~ want|look-for|expect|like ~~ application|applicant",
+    "when|while|before|after i ~ =join|=apply & !CHAT|MESSAGE-history|verify|dm|CONTACT",
+    "just show up",
+    "first come",
+    "picked|chose|found ~ GAME & now|next",
+    "CHARACTER ~ i apply|join with",
+    "pitch|introduce|sell ~ to GM",
+    "WANT be in|on|part ~ GAME",
+    "give me ~ SEAT",
   ],
   fair: [
     "JOIN ~ GAME|SESSION|SYSTEM",

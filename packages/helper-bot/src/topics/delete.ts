@@ -21,6 +21,8 @@ export const deleteAccount: TopicKeywords = {
     "END ~ my ~ PERSONAL_DATA|details ~ from",
     "after|if|when|once ~ account ~ deleted|erased|gone",
     "REMOVE me from ~ records|system|database|servers|books",
+    "keep|store|retain|hold ~ my PERSONAL_DATA",
+    "asked|requested ~ deleted|deletion",
   ],
   strong: [
     "END ~ my ~ account|PERSONAL_DATA",
@@ -44,6 +46,9 @@ export const deleteAccount: TopicKeywords = {
     "how long & permanent|erased|wiped|purged",
     "i am done|finished|through with APP",
     "be|get deleted|erased & i & !GAME|MESSAGE|CHARACTER",
+    "account & want ~ gone",
+    "duplicate|second|old|extra account & REMOVE|gone",
+    "disappear|vanish from here|APP",
   ],
   fair: ["uninstall", "delete $ & !GAME|CHARACTER|MESSAGE|close"],
   weak: ["delete|erase|deactivate", "my data"],

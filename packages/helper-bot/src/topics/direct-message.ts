@@ -4,10 +4,10 @@ export const directMessage: TopicKeywords = {
   concepts: {
     PRIVATELY: `
       privately, in private, directly, one on one, 1 on 1, 1on1, one to one, 1 to 1, 1v1,
-      individually, personally, just one|him|her PERSON|$, only one PERSON, outside ~ GROUP_CHAT,
-      on the side, secretly, without ~ others|everyone|party|group|rest ~ seeing|knowing|reading,
-      quiet|private word, just between, for ~ eyes only, in confidence, discreetly, solo,
-      separately, away from ~ PARTY`,
+      individually, personally, just one|him|her PERSON|$, only one PERSON, on the side, secretly,
+      without ~ others|everyone|party|group|rest ~ seeing|knowing|reading, quiet|private word,
+      just between, for ~ eyes only, in confidence, discreetly, solo, separately, away from ~ PARTY,
+      in secret, a secret, =outside ~ GROUP_CHAT, 1 1, so|that|which ~ PARTY|others ~ not see`,
     SOMEONE:
       "PERSON, THEM, GM, another|other|one|specific|single|fellow PERSON, my|their PERSON|GM",
   },
@@ -40,6 +40,8 @@ export const directMessage: TopicKeywords = {
     "ask GM ~ about|before|first",
     "send ~ mp",
     "^ dm GM $",
+    "tell|ask one|a|another PLAYER ~ secret|something",
+    "PRIVATELY CHAT",
   ],
   fair: [
     "whisper|=pm",

@@ -25,8 +25,14 @@ export const frame: TopicKeywords = {
     "awarded|award|reward & PICTURE|profile|STAFF",
     "decorate|decorated|decorative|fancy|glowing ~ PICTURE",
     "BORDER & AROUND & theirs|mine|people|users",
+    "WEAR|EARN ~ BORDER & !ring|crown|circle|skin|effect|stars|wings",
   ],
-  fair: ["borders|cosmetics|flair", "equip|unequip", "laurel|wreath|halo & get|EARN|WEAR"],
+  fair: [
+    "borders|cosmetics|flair",
+    "equip|unequip",
+    "laurel|wreath|halo & get|EARN|WEAR",
+    "what ~ rings|circles|outlines",
+  ],
   weak: ["border|decoration", "awarded|awards"],
   hints: `
     BORDER, PICTURE, AROUND, EARN,

@@ -3,9 +3,11 @@ import type { TopicKeywords } from "./topic";
 export const manageListing: TopicKeywords = {
   concepts: {
     CLOSE: `
-    close, unpublish, unlist, delist, archive, end, cancel, shut down, pause, retire, take ~ down,
-    take|pull ~ off, pull, deactivate, wrap up, call off, suspend`,
-    REOPEN: "reopen, relist, republish, open ~ back|again, reactivate, unclose, put ~ back up",
+      close, unpublish, unlist, delist, archive, end, cancel, shut down, pause, retire, take ~ down,
+      take|pull ~ off, pull, deactivate, wrap up, call off, suspend, shut ~ down,
+      stop showing|advertising|listing, hide, clean ~ up`,
+    REOPEN: `
+      reopen, relist, republish, open ~ back|again, reactivate, put ~ back up, put ~ back on`,
     RESCHEDULE: `
     reschedule, postpone, push ~ back, move|change|switch|shift|edit|update ~ day|date|timeslot|night,
     move|switch|shift|change ~~ to|from WEEKDAY|weekly|biweekly|monthly|oclock,
@@ -22,8 +24,8 @@ export const manageListing: TopicKeywords = {
     "RESCHEDULE & MY_GAME|OWN_LISTING|AS_GM & !timezone|daylight|clocks",
   ],
   strong: [
-    "CHANGE|REMOVE|CLOSE|REOPEN ~ OWN_LISTING|LISTING",
-    "CHANGE|REMOVE|close|unpublish|REOPEN|cancel|archive|end [my|old|finished|full] GAME !CHAT|CHARACTER|APPLICATION|notification",
+    "CHANGE|REMOVE|CLOSE|REOPEN ~ OWN_LISTING|LISTING & !HIDDEN_BY_MODS",
+    "CHANGE|REMOVE|close|unpublish|unlist|delist|REOPEN|cancel|archive|end [my|old|finished|full] GAME !CHAT|CHARACTER|APPLICATION|notification & !drop",
     "REOPEN",
     "RESCHEDULE & !timezone",
     "OWN_LISTING|MY_GAME & CHANGE|REMOVE|CLOSE it",
@@ -41,7 +43,7 @@ export const manageListing: TopicKeywords = {
     "have|got|found enough PERSON",
     "CHANGE|REMOVE|CLOSE & OWN_LISTING",
     "from COUNT to COUNT PLAYER|SEAT|people",
-    "i listed|posted|set|put|marked|entered it as|for|to",
+    "i listed|posted|set|put|marked|entered it as|for|to & !do-i|can-i",
     "close & delete|deleting & difference|or|vs|versus",
     "hiatus|on-hold|on-pause & GAME",
     "move|moving|moved|switch|switching|switched to|from PLATFORM|SYSTEM & we|MY_GAME|update|change",
@@ -57,6 +59,13 @@ export const manageListing: TopicKeywords = {
     "HOW_TO close|reopen it|$",
     "MY_GAME|OWN_LISTING ~ from COUNT to COUNT",
     "OWN_LISTING & full & more|another|extra",
+    "CLOSE OWN_LISTING|MY_GAME & !HIDDEN_BY_MODS|CHAT",
+    "shut|take|pull|close|wind MY_GAME down|up",
+    "MY_GAME ~ dead|over|finished|done & REMOVE|CLOSE",
+    "make|turn|convert my ~ GAME into|a",
+    "not|no-longer running|hosting ~ anymore|it",
+    "edit|close|reopen|delete button & GAME",
+    "CHANGE length|duration",
   ],
   fair: [
     "CHANGE ~ DETAIL",

@@ -11,6 +11,10 @@ export const notifications: TopicKeywords = {
       going off, lighting up, popup, banners, waking|wakes|woke me, blow|blows up, goes off,
       lights up, pop up, pushes`,
   },
+  naming: [
+    "SWITCH_OFF|SWITCH_ON|TOO_MANY|NOT ~ notification",
+    "notification ~ off|on|settings|BROKEN",
+  ],
   decisive: [
     "notification",
     "ALERT & SWITCH_OFF|SWITCH_ON|TOO_MANY|NOT|settings|only|when|get",
@@ -21,6 +25,7 @@ export const notifications: TopicKeywords = {
     "PHONE|APP ~~ NOISE & !ad",
     "stop|quit|not|no-need ~ telling|tell|messaging|bugging|bothering|informing|reminding me ~ when|whenever|every|each|about & !PERSON-keeps|THEM",
     "shut up & CHAT|APP|PHONE|bot",
+    "I ~ be|get notified|alerted|pinged",
   ],
   strong: [
     "ALERT",
@@ -38,6 +43,11 @@ export const notifications: TopicKeywords = {
     "know|told|hear|find-out when|if ~ someone|people|anyone ~ message|dm|write|reply|text",
     "quiet|silent|peace & night|sleep|sleeping|PHONE|APP|CHAT",
     "NOT want ~ told|notified|hear about every",
+    "lock-screen|lockscreen",
+    "banners & screen|top|keep|TOO_MANY|SWITCH_OFF & !AD|offline|EMAIL",
+    "only ~ find-out|see|know|notice|learn ~~ messages ~ when|after|if|once",
+    "nothing|anything|NOT & APP is closed",
+    "reminder|reminders ~ before|for|about",
   ],
   fair: [
     "mute|unmute",

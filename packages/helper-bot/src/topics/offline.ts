@@ -12,6 +12,7 @@ export const offline: TopicKeywords = {
     UNDERGROUND:
       "tunnel, subway, underground, plane, train, metro, basement, elevator, camping, tube",
   },
+  naming: [],
   decisive: [
     "offline",
     "retry|retrying & !sync|password|login|SHEET_SITE",
@@ -44,6 +45,10 @@ export const offline: TopicKeywords = {
     "FEED & old|stale|outdated & refresh|update|load",
     "i am not connected",
     "says not connected",
+    "need|require|without|use ~ internet|wifi|data-connection",
+    "MESSAGE ~ delayed|late|slow|lagging|lag",
+    "nothing ~ load|loads|loading",
+    "my MESSAGE ~ NOT reach",
   ],
   fair: [
     "cached|cache",

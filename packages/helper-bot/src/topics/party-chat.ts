@@ -23,6 +23,7 @@ export const partyChat: TopicKeywords = {
     "GROUP_CHAT ~ created|appear|start|exist|made|open|show-up|unlock",
     "no|not ~ CHAT & GAME|accepted & !ALERT|INTERNET|SEND|PRIVATELY",
     "none|nobody ~ can type|TALK|post & CHAT|us",
+    "kicked|removed|former|ex|left ~~ still ~ see|read|access ~ CHAT",
   ],
   strong: [
     "GROUP_CHAT",
@@ -51,6 +52,10 @@ export const partyChat: TopicKeywords = {
     "messages|history ~ before i joined",
     "let WHOLE_PARTY know",
     "chat|message history",
+    "backlog|backscroll|scrollback & PARTY|CHAT",
+    "accepted|joined & NOT ~ group|party|CHAT",
+    "who ~ read|see ~ we say|write|post",
+    "announcement|update|MESSAGE to WHOLE_PARTY",
   ],
   fair: [
     "CANNOT ~ type|write|post in ~ CHAT",

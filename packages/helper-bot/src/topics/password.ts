@@ -4,8 +4,10 @@ export const password: TopicKeywords = {
   concepts: {
     PASSWORD: `
       password, passcode, passphrase, credentials, creds, my|forgot|reset|new|wrong pass,
-      login details|information, secret word|code|key, pass code|phrase|key, access code|key`,
+      login details|information, secret word|code|key, pass code|phrase|key, access code|key,
+      contrasena, senha, passwort, mot de passe, recovery link|email|code`,
   },
+  naming: ["forgot|forget|reset|change|lost|wrong|recover ~ password"],
   decisive: [
     "PASSWORD & forgot|forget|reset|CHANGE|lost|WRONG|BROKEN|remember|recover|new|my|EMAIL|LINK|long",
     "CANNOT|NOT ~ LOGIN",
@@ -24,7 +26,12 @@ export const password: TopicKeywords = {
     "lost access ~ account",
     "reject|refuse|accept|take|recognize ~ my LOGIN",
   ],
-  fair: ["LOGIN", "CANNOT get in $", "not let|letting me in & APP|account|it"],
+  fair: [
+    "LOGIN",
+    "CANNOT get in $",
+    "not let|letting me in & APP|account|it",
+    "too many tries|attempts",
+  ],
   weak: ["logout", "reset"],
   hints: `
     LOGIN, forgot|forget|remember|blanking|memory, account, CANNOT|locked, WRONG|invalid|rejected,

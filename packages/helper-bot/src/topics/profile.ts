@@ -19,6 +19,7 @@ export const profile: TopicKeywords = {
     "CHANGE|REMOVE|upload|add|choose|pick|put|crop|use [my|profile|new|different|my-profile] PICTURE & !CHARACTER|MY_CHARACTER|stats|BORDER|frame|LISTING",
     "CHANGE|personalize|fill-out|complete|improve|set-up|spruce-up [my] profile & !frame|BORDER",
     "rename myself|me|account",
+    "what|who ~~ see ~~ my profile & !CHARACTER|frame",
   ],
   strong: [
     "BIO",
@@ -37,6 +38,8 @@ export const profile: TopicKeywords = {
     "on my page|profile & list|put|write|add|mention|say & !CHARACTER|CLASS|BORDER|frame",
     "public profile",
     "PICTURE of me|myself",
+    "description|blurb|something|bit of|about me|myself",
+    "PICTURE instead of",
   ],
   fair: [
     "my profile",
@@ -45,7 +48,7 @@ export const profile: TopicKeywords = {
     "call me",
     "profile page|settings",
   ],
-  weak: ["profile", "PICTURE", "=name"],
+  weak: ["profile", "PICTURE", "=name & !your"],
   hints: `
     name|surname|handle|alias, PICTURE, CHANGE|upload, myself|about-me, my page|profile,
     appear|shows|displayed|called|known, blank|default|silhouette|initial|placeholder,

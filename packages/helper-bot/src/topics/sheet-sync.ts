@@ -2,7 +2,9 @@ import type { TopicKeywords } from "./topic";
 
 export const sheetSync: TopicKeywords = {
   concepts: {
-    SYNC: "sync, resync, synchronize, synchronization, synced, synched, synching, unsynced, autosync",
+    SYNC: `
+      sync, resync, synchronize, synchronization, synced, synched, synching, unsynced, autosync,
+      synk, sink|sinking|sinked my CHARACTER|sheet, =sinc`,
   },
   decisive: [
     "SYNC & CHARACTER|CLASS|STATS|sheet|LINK|art|BROKEN|wait|again|button|minutes|often|private",
@@ -14,6 +16,8 @@ export const sheetSync: TopicKeywords = {
     "LINK to|for|of|from ~ sheet|CHARACTER",
     "LINK & CHARACTER & BROKEN|paste|NOT",
     "import|imported|importing & CHARACTER|STATS|CLASS",
+    "linked|synced|imported ~ STATS|CHARACTER|CLASS|sheet",
+    "update|refresh ~ automatically|itself|on-its-own & level|CHARACTER|STATS",
   ],
   strong: [
     "SHEET_SITE & !BY_HAND",
@@ -35,6 +39,7 @@ export const sheetSync: TopicKeywords = {
     "NOT ~ take|accept|like|recognize ~ LINK & !EMAIL|password|VERIFICATION",
     "numeric|character id",
     "changed|updated|leveled ~~ on ~ website|site",
+    "says private",
   ],
   fair: ["sheet", "import|reimport|relink"],
   weak: ["IMPORT ~ LINK"],

@@ -12,14 +12,17 @@ export const timezone: TopicKeywords = {
       usa, america, asia, japan, germany, canada, india, brazil, france, zealand, england, london,
       berlin, york, california, sydney, tokyo, coast,
       another|different|other country|state|continent|city, moved, relocated, where i live|am,
-      my country|region|city|area`,
+      my country|region|city|area, aussie, oz, nz, eu, scotland, ireland, spain, italy, poland,
+      sweden, norway, netherlands, mexico, argentina, philippines, singapore, korea, china, africa,
+      hawaii, texas, chicago, seattle, toronto, paris, states, world, ocean, pond, hemisphere`,
     CLOCK_CHANGE: `
     daylight saving|savings|time, dst, summer|winter time, summertime, spring forward,
     clock ~ change|back|forward|shift, time change`,
   },
+  naming: ["daytag", "timezone & my|WRONG|CHANGE|which|what & !LOOK_FOR|any"],
   decisive: [
     "timezone & !LOOK_FOR-GAME|any-GAME",
-    "daytag",
+
     "CLOCK_CHANGE",
     "local|my|device|own|gm|gms|their|whose time & show|display|listed|in|or|convert|is & !have-time|first-time",
     "hour|hours off|ahead|behind|early|late|earlier|later|difference & !make|move|reschedule",
@@ -52,6 +55,12 @@ export const timezone: TopicKeywords = {
     "what|which|whose zone|clock",
     "day|date ~ WRONG & !OWN_LISTING|posted",
     "says|shows|listed WEEKDAY & is|said|told|says|it-is WEEKDAY & but|yet|though|however",
+    "TIMES zone",
+    "days ~ shifted|WRONG",
+    "which|whose time & real|right|correct|mine|shown",
+    "TIMES & mine or theirs|his|hers|GM",
+    "why ~ WEEKDAY ~~ WEEKDAY",
+    "GM|i|we|players ~ in FAR_AWAY & see|show|time|when",
   ],
   fair: [
     "ZONE_NAME",

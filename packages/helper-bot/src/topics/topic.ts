@@ -1,5 +1,5 @@
 /** From the most telling to the least; see docs/bot-matching.md for what each can outweigh. */
-export const strengths = ["decisive", "strong", "fair", "weak"] as const;
+export const strengths = ["naming", "decisive", "strong", "fair", "weak"] as const;
 
 export type Strength = (typeof strengths)[number] | "hint";
 

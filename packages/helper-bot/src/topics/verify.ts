@@ -6,11 +6,13 @@ export const verify: TopicKeywords = {
     verify, verification, unverified, reverify, confirm, confirmation, unconfirmed, activate,
     activation, validate, validation, unactivated`,
   },
+  naming: ["verify|verification|unverified|reverify & EMAIL|account|LINK|i|my & !password"],
   decisive: [
     "verify|verification|unverified|reverify",
     "VERIFICATION ~ EMAIL|LINK|account|address|code & !password|deletion|delete",
     "EMAIL|account|address ~ VERIFICATION & !password|deletion|delete",
     "SIGNED_UP|welcome & EMAIL|LINK & !password|deleted|erased|deleting|deletion",
+    "until|before|unless|without ~ confirm & CANNOT|need|have-to",
   ],
   strong: [
     "resend|resent & !MESSAGE|password",
@@ -32,6 +34,9 @@ export const verify: TopicKeywords = {
     "TAP|clicked confirm",
     "CANNOT ~ post|message|apply ~ or|and ~ post|message|apply",
     "LINK ~ valid|last|good-for & how-long & !password|reset",
+    "confirm button",
+    "button & =confirm & LINK|EMAIL",
+    "LINK ~ already used|clicked|opened & !password|reset",
   ],
   fair: [
     "confirmation|activation|unconfirmed|validation",

@@ -24,6 +24,7 @@ export const withdraw: TopicKeywords = {
     "resign|surrender|relinquish|vacate|forfeit my SEAT",
     "pull|cancel|withdraw|delete my app|apps $",
     "i ~ have-to|need-to|got-to|must drop ~ GAME|one|out",
+    "TAP|clicked ~ join|apply & wrong|BY_MISTAKE",
   ],
   strong: [
     "APPLIED|joined|my-APPLICATION & CHANGED_MIND|BY_MISTAKE|wrong-GAME|wrong-one|CANNOT_PLAY",
@@ -39,6 +40,10 @@ export const withdraw: TopicKeywords = {
     "accidentally ~ apply|join|TAP-apply",
     "give my SEAT",
     "joined|applied ~ too many",
+    "in too many GAME",
+    "cancel|undo before ~ GM",
+    "said yes & now ~ CANNOT",
+    "not like|enjoy ~ GM|GAME & go|out|LEAVE",
   ],
   fair: ["withdraw|withdrawal", "CANNOT_PLAY", "drop|bow|back|pull out", "i quit|resign|want-out"],
   weak: ["LEAVE", "retract|rescind"],
