@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 
 import { SignedInOnly } from "@/features/auth/signed-in-only";
 import { VerifyPromptSheet } from "@/features/auth/verify-prompt-sheet";
+import { ApplySheetHost } from "@/features/listings/apply-sheet";
+import { ListingsSync } from "@/features/listings/listings-sync";
 import { AppStack } from "@/features/shell/app-stack";
 import { SocketSync } from "@/providers/socket-sync";
 
@@ -9,7 +11,9 @@ export default function SignedInLayout(): ReactNode {
   return (
     <SignedInOnly>
       <AppStack />
+      <ApplySheetHost />
       <VerifyPromptSheet />
+      <ListingsSync />
       <SocketSync />
     </SignedInOnly>
   );
