@@ -10,6 +10,7 @@ import {
   or,
   sql,
   type SQL,
+  type SQLWrapper,
 } from "drizzle-orm";
 
 import { nowIso, type Context } from "../../context";
@@ -21,7 +22,7 @@ export type ListingRow = typeof listings.$inferSelect;
 export type ListingCard = Listing & Pick<ListingRow, "position">;
 
 /** The one rule for who may know that a listing exists. */
-export function isVisibleTo(viewerId: string): SQL | undefined {
+export function isVisibleTo(viewerId: SQLWrapper | string): SQL | undefined {
   return and(
     isNull(listings.deletedAt),
     or(eq(listings.gmId, viewerId), and(not(listings.hidden), isPresent(listings.gmId))),
