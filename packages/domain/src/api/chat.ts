@@ -78,6 +78,13 @@ export const conversation = z
   .meta({ id: "Conversation" });
 export type Conversation = z.infer<typeof conversation>;
 
+/** The order of the Messages list. */
+export function pinnedThenLatest(one: Conversation, other: Conversation): number {
+  const activeAt = ({ lastMessage, createdAt }: Conversation): number =>
+    Date.parse(lastMessage?.createdAt ?? createdAt);
+  return Number(other.pinned) - Number(one.pinned) || activeAt(other) - activeAt(one);
+}
+
 const seqRange = { min: 0, max: maxPosition };
 
 export const historyQuery = z

@@ -1,4 +1,4 @@
-import type { Conversation, PublicUser } from "@tabletop/domain";
+import { pinnedThenLatest, type Conversation, type PublicUser } from "@tabletop/domain";
 import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
@@ -21,12 +21,6 @@ const lastMessageId = subquery<string | null>(sql`
   select latest.id from messages latest
   where latest.conversation_id = ${conversations.id} and (not latest.hidden or latest.sender_id = ${memberships.userId})
   order by latest.seq desc limit 1`);
-
-function pinnedThenLatest(one: Conversation, other: Conversation): number {
-  const activeAt = ({ lastMessage, createdAt }: Conversation): number =>
-    Date.parse(lastMessage?.createdAt ?? createdAt);
-  return Number(other.pinned) - Number(one.pinned) || activeAt(other) - activeAt(one);
-}
 
 /** The viewer's conversations that match `where`: the bot's first, then by latest activity. */
 export async function conversationViews(
