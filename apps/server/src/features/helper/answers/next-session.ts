@@ -1,0 +1,64 @@
+import { isPlaying, nextSession, viewerZone } from "@tabletop/domain";
+import { and, eq, gt, isNotNull, not, or, sql } from "drizzle-orm";
+
+import { preparedOnce } from "../../../database/queries";
+import { listings, users } from "../../../database/schema";
+import { isVisibleTo } from "../../listings/listing-cards";
+import type { TopicAnswer } from "../answer";
+import { asker, zoneFields } from "../asker";
+import { open } from "../buttons";
+import { bulleted, gameName, mostListed, say, timeName, zoneLabel } from "../words";
+
+const isRunOrJoined = sql`${listings.id} = any(array(
+  select run.id from listings run where run.gm_id = ${asker}
+  union all
+  select seat.listing_id from applications seat where seat.player_id = ${asker} and seat.status = 'accepted'))`;
+
+/** A closed game goes on for as long as it has players. */
+const isStillPlayed = or(not(listings.closed), gt(listings.seatsFilled, 0));
+
+const ownGames = preparedOnce((db) => {
+  const { id, title, firstSessionAt, gmTimezone, recurrence, durationMin } = listings;
+  return db
+    .select({ id, title, firstSessionAt, gmTimezone, recurrence, durationMin, ...zoneFields })
+    .from(listings)
+    .innerJoin(users, eq(users.id, asker))
+    .where(and(isRunOrJoined, isStillPlayed, isNotNull(listings.nextSessionAt), isVisibleTo(asker)))
+    .orderBy(listings.position)
+    .prepare("helper_games");
+});
+
+export const nextSessions: TopicAnswer = async (context, { askerId }) => {
+  const now = context.now();
+  const sessions = (await ownGames(context.db).execute({ askerId }))
+    .flatMap((game) => {
+      const start = nextSession(game, now);
+      return start === null ? [] : [{ ...game, start }];
+    })
+    .sort((one, other) => one.start - other.start);
+  const [soonest] = sessions;
+  if (!soonest) {
+    return {
+      body: say("next-session.none"),
+      buttons: [open("feed")],
+      choices: ["find-game", "application-status", "timezone"],
+    };
+  }
+  const zone = viewerZone(soonest);
+  const lines = sessions.slice(0, mostListed).map(({ title, start, durationMin }) =>
+    say(isPlaying(start, durationMin, now) ? "next-session.playing" : "next-session.line", {
+      game: gameName(title),
+      time: timeName(start, zone, now),
+    }),
+  );
+  return {
+    body: bulleted(
+      say("next-session.intro", { count: sessions.length }),
+      lines,
+      sessions.length,
+      say("next-session.zone", { zone: zoneLabel(zone) }),
+    ),
+    buttons: [open("listing", soonest.id)],
+    choices: ["party-chat", "timezone"],
+  };
+};
