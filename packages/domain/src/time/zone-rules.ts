@@ -18,6 +18,11 @@ export function zoneName(typed: string): string | null {
   }
 }
 
+/** A zone's name as people read it. */
+export function zoneLabel(zone: string): string {
+  return zone.replaceAll("_", " ");
+}
+
 /** The zones worth offering in a list: places, and UTC. */
 export function zoneNames(): string[] {
   const places = Object.keys(shippedRules.tzData).filter(
