@@ -3,7 +3,8 @@ import type { FastifyBaseLogger } from "fastify";
 export type Recurring = {
   /** Runs the job now, or again right after the run in progress. */
   wake: () => Promise<void>;
-  stop: () => void;
+  /** Resolves once the run in progress is over. */
+  stop: () => Promise<void>;
 };
 
 /** Repeats a job. Runs never overlap, and a failed one is logged and tried again next time. */
@@ -38,6 +39,7 @@ export function recurring(
     stop() {
       stopped = true;
       clearInterval(timer);
+      return latest;
     },
   };
 }

@@ -11,8 +11,11 @@ import { openDatabase, toDb } from "./database/database";
 import { findViewer } from "./features/accounts/logins";
 import { guardSockets } from "./features/accounts/socket-logins";
 import { serveChat } from "./features/chat/chat-socket";
+import { ensureFrames, serveFrameImages } from "./features/frames/bundled-frames";
 import { answerQuestion, ensureBotAccount, tellHelper } from "./features/helper";
+import { serveImages } from "./features/images/serve-images";
 import { registerApi } from "./http/api";
+import { trackConnections } from "./http/connections";
 import { createApp, type Output } from "./http/create-app";
 import { createRateLimits } from "./http/rate-limits";
 import { registerWebApp } from "./http/web-app";
@@ -33,6 +36,7 @@ export type Server = {
 };
 
 const drainMs = 2_500;
+const databaseSilenceMs = 10_000;
 
 /** Puts the server together on an up-to-date database, without listening yet. */
 export async function buildServer(
@@ -44,13 +48,17 @@ export async function buildServer(
     output = process.stdout,
     webRoot = bundledFolder("web"),
   } = options;
-  const [engine, app] = await Promise.all([openDatabase(settings), createApp(settings, output)]);
+  const [engine, app] = await Promise.all([
+    openDatabase(settings, databaseSilenceMs),
+    createApp(settings, output),
+  ]);
+  const dropConnections = trackConnections(app.server);
   const context: Context = {
     db: toDb(engine.pool),
     settings,
     log: app.log,
     now,
-    realtime: createRealtime(app, settings.DATABASE_URL ? engine.pool : null),
+    realtime: await createRealtime(app, settings.DATABASE_URL ? engine.pool : null),
     rateLimits: createRateLimits(settings.RATE_LIMITS === "on"),
     wakeMailer: () => void jobs.mail.wake(),
     tellHelper,
@@ -64,7 +72,10 @@ export async function buildServer(
   }
 
   await ensureBotAccount(context);
+  await ensureFrames(context);
   registerApi(app, context, apiHandlers, findViewer);
+  serveImages(app, context);
+  await serveFrameImages(app);
   await registerWebApp(app, webRoot);
   guardSockets(context);
   const sendsFinished = serveChat(context, answerQuestion);
@@ -75,21 +86,21 @@ export async function buildServer(
     context,
     jobs,
     async listen() {
+      await jobs.erasure.wake();
       await app.listen({ host: settings.HOST, port: settings.PORT });
       void jobs.sessions.wake();
       return publicUrl();
     },
     async close() {
-      for (const job of Object.values(jobs)) job.stop();
-      const { io } = context.realtime;
-      // Sockets are dropped rather than told to go, so that clients reconnect by themselves.
-      const socketsClosed = sendsFinished().then(() => io.engine.close());
-      await Promise.race([
-        Promise.all([app.close(), socketsClosed]),
-        sleep(drainMs, null, { ref: false }),
+      const drained = Promise.all([
+        ...Object.values(jobs).map((job) => job.stop()),
+        app.close(),
+        // Sockets are dropped rather than told to go, so that clients reconnect by themselves.
+        sendsFinished().then(() => context.realtime.io.engine.close()),
       ]);
-      app.server.closeAllConnections();
-      await io.close();
+      await Promise.race([drained, sleep(drainMs, null, { ref: false })]);
+      dropConnections();
+      await context.realtime.close();
       await engine.close();
     },
   };

@@ -5,6 +5,8 @@ import { program } from "commander";
 import { OperatorError } from "../operator-error";
 import { buildServer } from "../server";
 import { readSettings } from "../settings";
+import { copyToPostgres } from "./copy-to-postgres";
+import { moderatorCommand } from "./moderator";
 import { serve } from "./serve";
 
 if (existsSync(".env")) process.loadEnvFile();
@@ -19,6 +21,15 @@ program
   .command("serve")
   .description("serve the API, the chat and the web app")
   .action(async () => serve(await buildServer(readSettings(process.env))));
+
+program.addCommand(moderatorCommand);
+
+program
+  .command("copy-to-postgres")
+  .description(
+    "copy the embedded database in DATA_DIR to the empty PostgreSQL at DATABASE_URL; stop the server first",
+  )
+  .action(async () => console.log(await copyToPostgres(readSettings(process.env))));
 
 try {
   await program.parseAsync();

@@ -6,7 +6,8 @@ const exitDeadlineMs = 4_500;
 
 /** Listens until the process is told to stop. */
 export async function serve(server: Server): Promise<void> {
-  const address = await server.listen().catch((error: Error) => {
+  const address = await server.listen().catch(async (error: Error) => {
+    await server.close();
     const { HOST, PORT } = server.context.settings;
     throw new OperatorError(`Can't listen on HOST ${HOST}, PORT ${PORT}: ${error.message}`);
   });

@@ -9,10 +9,13 @@ function codeOf(error: unknown): string {
   return (withoutQueryValues(error) as { code?: string } | undefined)?.code ?? "";
 }
 
+const connectionFailureCode =
+  /^(08|57P|25P03|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOST|ENET)/;
+
 export function isDatabaseDown(error: unknown): boolean {
   const cause = withoutQueryValues(error);
   return (
-    /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/.test(codeOf(error)) ||
+    connectionFailureCode.test(codeOf(error)) ||
     (cause instanceof Error &&
       /connection (terminated|error)|trying to connect/i.test(cause.message))
   );

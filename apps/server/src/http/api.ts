@@ -55,21 +55,15 @@ function parsePart(part: string | undefined, schema: z.ZodType, input: object): 
   return parseInput(schema, part === "querystring" ? tidyQuery(input) : input);
 }
 
+/** The route decides how a body is read: clients label JSON wrongly, or name it and send nothing. */
 function acceptBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser("error", "error");
   app.removeAllContentTypeParsers();
-  // Many clients name JSON even when they send no body.
-  app.addContentTypeParser<string>(
-    "application/json",
-    { parseAs: "string" },
-    (request, text, done) => {
-      if (text === "") done(null);
-      else void parseJson(request, text, done);
-    },
-  );
-  app.addContentTypeParser("*", { parseAs: "buffer" }, (_request, bytes, done) =>
-    done(null, bytes),
-  );
+  app.addContentTypeParser<Buffer>("*", { parseAs: "buffer" }, (request, bytes, done) => {
+    if (bytes.length === 0) done(null);
+    else if (request.routeOptions.schema?.body) void parseJson(request, bytes.toString(), done);
+    else done(null, bytes);
+  });
 }
 
 /** Serves every route of the shared table. */
@@ -82,8 +76,8 @@ export function registerApi(
   const viewers = new WeakMap<FastifyRequest, Viewer>();
   acceptBodies(app);
   app.setSerializerCompiler(serializerCompiler);
-  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: object) => ({
-    value: parsePart(httpPart, schema, input),
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input: object | null) => ({
+    value: parsePart(httpPart, schema, input ?? {}),
   }));
 
   for (const name of routeNames) {
@@ -104,7 +98,7 @@ export function registerApi(
         viewers.set(request, viewer);
       },
       async handler(request, reply) {
-        const { params, query, body, ip } = request;
+        const { params, query, body = Buffer.alloc(0), ip } = request;
         const input = { id: params.id, query, body, ip, viewer: viewers.get(request) };
         const answer = await (handlers[name] as AnyHandler)(context, input);
         return reply.status(successStatus(route)).send(answer);

@@ -1,7 +1,13 @@
 import fastifyStatic from "@fastify/static";
-import type { FastifyInstance } from "fastify";
+import { ApiError } from "@tabletop/domain";
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
 const unlisted = { schema: { hide: true } };
+
+function serveApp(request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  if (request.method !== "GET" && request.method !== "HEAD") throw new ApiError("not_found");
+  return reply.status(200).sendFile("index.html");
+}
 
 /** The app's web build under /app/. Any path there that is not a file is one of its screens. */
 export async function registerWebApp(app: FastifyInstance, root: string): Promise<void> {
@@ -23,7 +29,12 @@ export async function registerWebApp(app: FastifyInstance, root: string): Promis
           );
         },
       });
-      web.setNotFoundHandler((_request, reply) => reply.status(200).sendFile("index.html"));
+      web.setNotFoundHandler(serveApp);
+      // A folder, or a name that no file could have.
+      web.setErrorHandler<FastifyError>((error, request, reply) => {
+        if (error.statusCode === 400 || error.statusCode === 403) return serveApp(request, reply);
+        throw error;
+      });
     },
     { prefix: "/app" },
   );

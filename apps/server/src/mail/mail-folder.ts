@@ -23,8 +23,10 @@ export async function writeLocalMail(
   await rename(`${file}.part`, `${file}.eml`);
 }
 
-export async function eraseLocalMail(dataDir: string, userId: string): Promise<void> {
+export async function eraseLocalMail(dataDir: string, userIds: Set<string>): Promise<void> {
   const folder = await mailFolder(dataDir);
-  const names = (await readdir(folder)).filter((name) => name.includes(userId));
+  const names = (await readdir(folder)).filter((name) =>
+    userIds.has(/^\d+-(.{36})/.exec(name)?.[1] ?? ""),
+  );
   await Promise.all(names.map((name) => rm(path.join(folder, name), { force: true })));
 }

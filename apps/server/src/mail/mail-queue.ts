@@ -6,7 +6,7 @@ import { nowIso, type Context } from "../context";
 import { subquery } from "../database/queries";
 import { mailQueue, users } from "../database/schema";
 import type { MailKind } from "./mailed-links";
-import type { Postman } from "./postman";
+import { isAddressRefused, type Postman } from "./postman";
 
 type ClaimedMail = typeof mailQueue.$inferSelect & { address: string | null };
 
@@ -47,10 +47,11 @@ async function attempt(context: Context, postman: Postman, mail: ClaimedMail): P
   try {
     if (mail.address) await postman({ ...mail, address: mail.address });
   } catch (err) {
-    const givingUp = context.now() - Date.parse(mail.createdAt) > millisecondsInDay;
+    const givingUp =
+      isAddressRefused(err) || context.now() - Date.parse(mail.createdAt) > millisecondsInDay;
     context.log.error(
       { err },
-      `Sending mail failed; ${givingUp ? "giving up after a day" : "it will be retried"}`,
+      `Sending mail failed; ${givingUp ? "giving up" : "it will be retried"}`,
     );
     if (!givingUp) {
       const waitMs = Math.min(2 ** mail.attempts * millisecondsInSecond, millisecondsInMinute);

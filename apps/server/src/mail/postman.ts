@@ -12,6 +12,12 @@ export type Postman = (mail: { userId: string; address: string; kind: MailKind }
 const t = translator(en);
 const smtpTimeoutMs = 15_000;
 
+/** Whether there is no such mailbox. Any other refusal may be a setting that the operator can fix. */
+export function isAddressRefused(error: unknown): boolean {
+  const { command, response = "" } = error as { command?: string; response?: string };
+  return command === "RCPT TO" && /^5\d\d[ -]5\.1\.[1-3]\b/.test(response);
+}
+
 /** Sends through SMTP_URL; without one, writes the mail to the data folder and prints its link. */
 export function createPostman(context: Context, publicUrl: () => string, output: Output): Postman {
   const { SMTP_URL, MAIL_FROM, DATA_DIR } = context.settings;

@@ -1,8 +1,9 @@
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { limits, type ServerEvents } from "@tabletop/domain";
 import type { FastifyInstance } from "fastify";
 import type pg from "pg";
 import { Server, type DefaultEventsMap } from "socket.io";
+
+import { linkServers } from "./server-link";
 
 /** User ids, or every signed-in user. */
 export type Audience = string[] | "everyone";
@@ -20,9 +21,13 @@ export type Realtime = {
   deliver: (deliveries: Delivery[]) => void;
   /** Closes the sockets of a user or of a login, on every server. */
   hangUp: (userOrLoginId: string) => void;
+  close: () => Promise<void>;
 };
 
-export function createRealtime(app: FastifyInstance, sharedPool: pg.Pool | null): Realtime {
+export async function createRealtime(
+  app: FastifyInstance,
+  sharedPool: pg.Pool | null,
+): Promise<Realtime> {
   const io: SocketServer = new Server(app.server, {
     serveClient: false,
     cors: { origin: "*" },
@@ -42,12 +47,8 @@ export function createRealtime(app: FastifyInstance, sharedPool: pg.Pool | null)
     io.local.in(room).disconnectSockets(true);
   }
 
-  if (sharedPool) {
-    const errorHandler = (err: Error): void =>
-      app.log.error({ err }, "Can't reach the other servers");
-    io.adapter(createAdapter(sharedPool, { errorHandler }));
-    io.on("deliver", deliverHere).on("hang-up", hangUpHere);
-  }
+  const unlink = sharedPool && (await linkServers(io, sharedPool, app.log));
+  io.on("deliver", deliverHere).on("hang-up", hangUpHere);
 
   return {
     io,
@@ -59,6 +60,10 @@ export function createRealtime(app: FastifyInstance, sharedPool: pg.Pool | null)
     hangUp(room) {
       hangUpHere(room);
       if (sharedPool) io.serverSideEmit("hang-up", room);
+    },
+    async close() {
+      await io.close();
+      await unlink?.();
     },
   };
 }

@@ -1,14 +1,22 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { bundleServer } from "../../../../scripts/bundle-server";
+import { root } from "../../../../scripts/project";
 import { openDatabase } from "../database/database";
 
-/** Creating an embedded database takes seconds, so it is done once and each server gets a copy. */
+/** Creating an embedded database takes seconds, so it is done once and each server gets a copy.
+ * The command is bundled once too, for the tests that start and kill real processes. */
 export default async function setup(project) {
   const scratch = mkdtempSync(path.join(tmpdir(), "tabletop-tests-"));
   const template = path.join(scratch, "template");
-  await (await openDatabase({ DATA_DIR: template })).close();
-  project.provide("folders", { scratch, template });
+  symlinkSync(path.join(root, "node_modules"), path.join(scratch, "node_modules"), "junction");
+  writeFileSync(path.join(scratch, "package.json"), JSON.stringify({ type: "module" }));
+  const [command] = await Promise.all([
+    bundleServer(path.join(scratch, "dist")),
+    openDatabase({ DATA_DIR: template }).then((engine) => engine.close()),
+  ]);
+  project.provide("folders", { scratch, template, command });
   return () => rmSync(scratch, { recursive: true, force: true });
 }

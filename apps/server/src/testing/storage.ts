@@ -18,12 +18,16 @@ export function embeddedStorage() {
   return { DATA_DIR };
 }
 
+export async function runSql(url, text) {
+  const client = new pg.Client(url);
+  await client.connect();
+  const { rows } = await client.query(text).finally(() => client.end());
+  return rows;
+}
+
 export async function postgresStorage() {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
-  const admin = new pg.Client(postgresUrl);
-  await admin.connect();
-  await admin.query(`create database ${name}`);
-  await admin.end();
+  await runSql(postgresUrl, `create database ${name}`);
   return { DATA_DIR: scratchFolder(), DATABASE_URL: new URL(name, postgresUrl).href };
 }
 

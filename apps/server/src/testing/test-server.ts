@@ -1,4 +1,4 @@
-import { afterAll, beforeAll } from "vitest";
+import { afterAll, beforeAll, onTestFinished } from "vitest";
 
 import { buildServer } from "../server";
 import { readSettings } from "../settings";
@@ -34,4 +34,13 @@ export function serverForTests(settings = {}) {
   beforeAll(async () => void Object.assign(server, await startServer(settings)));
   afterAll(() => server.close());
   return server;
+}
+
+/** A server of this test's own. The test may close it earlier. */
+export async function serverForThisTest(settings, options) {
+  const server = await startServer(settings, options);
+  let closed;
+  const close = () => (closed ??= server.close());
+  onTestFinished(close);
+  return { ...server, close };
 }
