@@ -4,12 +4,16 @@ import type { Context } from "./context";
 import { keepEmbeddedTidy } from "./database/embedded/upkeep";
 import { forgetExpiredTokens } from "./features/accounts/logins";
 import { hangUpEndedLogins } from "./features/accounts/socket-logins";
+import { eraseDueAccounts } from "./features/erasure/due-erasures";
 import { moveSessionsOn } from "./features/listings/next-sessions";
 import { sendDueMail } from "./mail/mail-queue";
 import type { Postman } from "./mail/postman";
 import { recurring, type Recurring } from "./recurring";
 
-export type Jobs = Record<"mail" | "sessions" | "sockets" | "tokens" | "database", Recurring>;
+export type Jobs = Record<
+  "mail" | "sessions" | "sockets" | "tokens" | "erasure" | "database",
+  Recurring
+>;
 
 /** Every server runs all of these; each is safe to run on several at once. */
 export function startJobs(context: Context, postman: Postman): Jobs {
@@ -26,6 +30,9 @@ export function startJobs(context: Context, postman: Postman): Jobs {
     ),
     tokens: recurring("Forgetting old tokens", millisecondsInHour, log, () =>
       forgetExpiredTokens(context),
+    ),
+    erasure: recurring("Erasing accounts", millisecondsInHour, log, () =>
+      eraseDueAccounts(context),
     ),
     database: recurring("Database upkeep", 30 * millisecondsInSecond, log, async () => {
       if (!settings.DATABASE_URL) await keepEmbeddedTidy(db);

@@ -1,0 +1,69 @@
+import { reportStatuses, type Report, type ReportForReview } from "@tabletop/domain";
+import { and, desc, eq, getTableColumns } from "drizzle-orm";
+
+import { inTransaction, nowIso, type Context } from "../../context";
+import { found } from "../../database/queries";
+import { reports } from "../../database/schema";
+import type { Handlers } from "../../http/handlers";
+import { lockUser } from "../profiles/user-access";
+import { publicUserOf } from "../users/public-user";
+import { reportedItem, requireSight } from "./reported-items";
+
+/** Older open reports come into view as these are resolved. */
+const listedPerStatus = 100;
+
+function latestReports(context: Context, status: Report["status"]): Promise<ReportForReview[]> {
+  return context.db
+    .select({
+      ...getTableColumns(reports),
+      reporter: publicUserOf(reports.reporterId),
+      item: reportedItem,
+    })
+    .from(reports)
+    .where(eq(reports.status, status))
+    .orderBy(desc(reports.createdAt))
+    .limit(listedPerStatus);
+}
+
+export const reportRoutes: Handlers<"createReport" | "listReports" | "resolveReport"> = {
+  createReport: (context, { viewer, body }) =>
+    inTransaction(context, async (tx) => {
+      await lockUser(tx, viewer.id);
+      await requireSight[body.targetType](tx, viewer.id, body.targetId);
+      const [repeated] = await tx.db
+        .select()
+        .from(reports)
+        .where(
+          and(
+            eq(reports.reporterId, viewer.id),
+            eq(reports.targetId, body.targetId),
+            eq(reports.reason, body.reason),
+            eq(reports.status, "open"),
+          ),
+        );
+      if (repeated) return repeated;
+      await tx.rateLimits.spend("reports", viewer.id);
+      return found(
+        await tx.db
+          .insert(reports)
+          .values({ ...body, reporterId: viewer.id, createdAt: nowIso(tx) })
+          .returning(),
+      );
+    }),
+
+  async listReports(context, { query }) {
+    const statuses = query.status ? [query.status] : reportStatuses;
+    const lists = await Promise.all(statuses.map((status) => latestReports(context, status)));
+    return { items: lists.flat() };
+  },
+
+  async resolveReport(context, { id }) {
+    found(
+      await context.db
+        .update(reports)
+        .set({ status: "resolved" })
+        .where(eq(reports.id, id))
+        .returning({ id: reports.id }),
+    );
+  },
+};

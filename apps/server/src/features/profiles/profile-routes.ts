@@ -1,0 +1,79 @@
+import { ApiError, viewerZone, wording } from "@tabletop/domain";
+import { and, eq, sql, type SQL } from "drizzle-orm";
+
+import { announce, type Context } from "../../context";
+import { found, subquery } from "../../database/queries";
+import { blocks, characters, listings, users } from "../../database/schema";
+import type { Handlers } from "../../http/handlers";
+import { isPublicCharacter, toCharacter } from "../characters/character-view";
+import { findDirect } from "../chat/membership";
+import { listingCards } from "../listings/listing-cards";
+import { botId, publicUserOf } from "../users/public-user";
+import { presentUser } from "./user-access";
+
+function isBlock(blockerId: string, blockedId: string): SQL | undefined {
+  return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
+}
+
+function isRunOrJoinedBy(userId: string): SQL {
+  return sql`${listings.id} = any(array(
+    select run.id from listings run where run.gm_id = ${userId}
+    union all
+    select seat.listing_id from applications seat
+    where seat.player_id = ${userId} and seat.status = 'accepted'))`;
+}
+
+async function announceToPair(context: Context, oneId: string, otherId: string): Promise<void> {
+  const conversationId = await findDirect(context, oneId, otherId);
+  if (conversationId)
+    announce(context, [oneId, otherId], "conversation:update", { conversationId });
+}
+
+export const profileRoutes: Handlers<"getProfile" | "blockUser" | "unblockUser"> = {
+  async getProfile(context, { viewer, id }) {
+    const { db } = context;
+    const person = await presentUser(context, id);
+    const { publicForm, blockedByMe } = found(
+      await db
+        .select({
+          publicForm: publicUserOf(users.id),
+          blockedByMe: subquery<boolean>(
+            sql`exists (select from ${blocks} where ${isBlock(viewer.id, id)})`,
+          ),
+        })
+        .from(users)
+        .where(eq(users.id, id)),
+    );
+    const owned = await db
+      .select()
+      .from(characters)
+      .where(eq(characters.ownerId, id))
+      .orderBy(characters.createdAt, characters.name, characters.id);
+    return {
+      ...publicForm,
+      bio: person.bio,
+      timezone: viewerZone(person),
+      characters: (id === viewer.id ? owned : owned.filter(isPublicCharacter)).map(toCharacter),
+      campaigns: await listingCards(context, viewer.id, isRunOrJoinedBy(id)),
+      blockedByMe,
+    };
+  },
+
+  async blockUser(context, { viewer, id }) {
+    if (id === viewer.id || id === botId) {
+      const problem = wording("problem", id === botId ? "notTheBot" : "yourself");
+      throw new ApiError("invalid", { fields: { userId: problem } });
+    }
+    await presentUser(context, id);
+    await context.db
+      .insert(blocks)
+      .values({ blockerId: viewer.id, blockedId: id })
+      .onConflictDoNothing();
+    await announceToPair(context, viewer.id, id);
+  },
+
+  async unblockUser(context, { viewer, id }) {
+    const lifted = await context.db.delete(blocks).where(isBlock(viewer.id, id)).returning();
+    if (lifted.length > 0) await announceToPair(context, viewer.id, id);
+  },
+};
