@@ -1,0 +1,81 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { Character } from "@tabletop/domain";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/button";
+import { ErrorBanner } from "@/components/error-banner";
+import { ScrollScreen } from "@/components/screen";
+import { SectionHeading } from "@/components/section-heading";
+import { showToast } from "@/components/toast";
+import { useDiscardGuard } from "@/components/use-discard-guard";
+import { api } from "@/lib/api";
+import { goBack } from "@/lib/navigation";
+import { useFormAction } from "@/lib/use-action";
+
+import { CharacterCard } from "./character-card";
+import { CharacterFields } from "./character-fields";
+import { characterForm, valuesOf } from "./character-form-values";
+import { DeleteCharacterButton } from "./delete-character-button";
+import { keepCharacter } from "./own-characters";
+import { SyncCard } from "./sync-card";
+
+/** Without a character, it makes a new one. A linked one takes its details from the sheet alone. */
+export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
+  const { t } = useTranslation("characters");
+  const [synced, setSynced] = useState<Character>();
+  const character = synced ?? stored;
+  const linked = character?.source === "linked";
+
+  const form = useForm({ resolver: zodResolver(characterForm), defaultValues: valuesOf(stored) });
+  const guard = useDiscardGuard(form.formState.isDirty && !linked);
+  const save = useFormAction(form, {
+    mutationFn: (body) =>
+      character ? api.updateCharacter({ id: character.id, body }) : api.createCharacter({ body }),
+    onSuccess: (saved) => {
+      keepCharacter(saved);
+      showToast(t("form.saved", { name: saved.name }));
+      leave();
+    },
+  });
+
+  function leave(): void {
+    guard.release();
+    goBack("/profile");
+  }
+
+  const manualEntry = !linked && <CharacterFields control={form.control} />;
+  return (
+    <ScrollScreen
+      title={t(character ? "editor.title" : "editor.newTitle")}
+      backTo="/profile"
+      actions={character && <DeleteCharacterButton character={character} onDeleted={leave} />}
+      footer={
+        !linked && (
+          <>
+            <ErrorBanner error={save.error} />
+            <Button label={t("form.save")} busy={save.busy} onPress={save.submit} />
+          </>
+        )
+      }
+    >
+      {character && (manualEntry || <CharacterCard character={character} />)}
+      {!linked && <SectionHeading title={t(character ? "editor.orSync" : "editor.sync")} />}
+      <SyncCard
+        character={character}
+        onSynced={(result) => {
+          setSynced(result);
+          keepCharacter(result);
+        }}
+      />
+      {!character && (
+        <>
+          <SectionHeading title={t("editor.orManual")} />
+          {manualEntry}
+        </>
+      )}
+      {guard.sheet}
+    </ScrollScreen>
+  );
+}
