@@ -26,6 +26,8 @@ type SelectableProps = {
   role?: "checkbox" | "radio" | "button";
   icon?: IconName;
   disabled?: boolean;
+  /** A fuller name, where the label alone is ambiguous. */
+  "aria-label"?: string;
 };
 
 export function SelectableChip({
@@ -35,12 +37,14 @@ export function SelectableChip({
   role = "checkbox",
   icon,
   disabled,
+  "aria-label": name,
 }: SelectableProps): ReactNode {
   const color = selected ? "accent" : "text";
   const shownIcon = icon ?? (selected ? "check" : undefined);
   return (
     <Touchable
       role={role}
+      aria-label={name}
       aria-checked={role === "button" ? undefined : selected}
       disabled={disabled}
       onPress={() => onPress()}

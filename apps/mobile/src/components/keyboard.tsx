@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from "react";
-import { type ScrollViewProps, StyleSheet } from "react-native";
+import type { PropsWithChildren, ReactNode, Ref } from "react";
+import { type ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardProvider,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -19,8 +20,17 @@ export function InputRoot({ children }: PropsWithChildren): ReactNode {
 }
 
 /** Scrolls the focused field, and the error under it, above the keyboard. */
-export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={spacing.xxxl} {...props} />;
+export function KeyboardScrollView({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  return (
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={spacing.xxxl}
+      {...props}
+    />
+  );
 }
 
 /** Fills the window and shrinks above the keyboard. Its content pads for the home bar. */

@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { type ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, sizes, spacing } from "@/constants/theme";
@@ -37,10 +37,15 @@ export function Screen({ title, children, footer, ...header }: Props): ReactNode
 }
 
 /** A padded, scrolling screen that keeps the focused field above the keyboard. For details and forms. */
-export function ScrollScreen({ children, ...screen }: Props): ReactNode {
+export function ScrollScreen({
+  children,
+  scrollRef,
+  ...screen
+}: Props & { scrollRef?: Ref<ScrollView> }): ReactNode {
   return (
     <Screen {...screen}>
       <KeyboardScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrolled}
       >

@@ -1,0 +1,62 @@
+import { type FeedFilters, type FeedPage, viewerZone } from "@tabletop/domain";
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from "@tanstack/react-query";
+import { useFocusEffect } from "expo-router";
+import { useCallback } from "react";
+
+import { keys } from "@/features/listings/query-keys";
+import { api } from "@/lib/api";
+import { useCurrentUser } from "@/lib/current-user";
+import { queryClient } from "@/lib/query-client";
+
+type Pages = InfiniteData<FeedPage>;
+
+/** Pages are fetched again one after another, so a long scroll is renewed only when asked. */
+const MOST_PAGES_RENEWED = 3;
+
+function isShort({ state }: { state: { data: unknown } }): boolean {
+  return ((state.data as Pages | undefined)?.pages.length ?? 0) <= MOST_PAGES_RENEWED;
+}
+
+function renewStaleFeed(): void {
+  void queryClient.refetchQueries(
+    { queryKey: keys.feeds, type: "active", stale: true, predicate: isShort },
+    { cancelRefetch: false },
+  );
+}
+
+export type Feed = {
+  query: UseInfiniteQueryResult<Pages>;
+  /** Starts again from the newest listing. The loaded pages stay if that fails. */
+  refresh: () => Promise<unknown>;
+};
+
+export function useFeed(filters: FeedFilters): Feed {
+  // The zone as the server knows it, since that is the one its weekday filter uses.
+  const queryKey = [...keys.feeds, viewerZone(useCurrentUser()), filters];
+  const paging = {
+    queryKey,
+    queryFn: ({ pageParam }: { pageParam: string | null }): Promise<FeedPage> =>
+      api.getFeed({ query: { ...filters, asOf: pageParam ?? undefined } }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page: FeedPage): string | null => page.nextAsOf,
+    // Stored searches would crowd the whole Feed out of the device's storage.
+    meta: { persist: Object.keys(filters).length === 0 },
+  };
+  const query = useInfiniteQuery({
+    ...paging,
+    refetchOnWindowFocus: isShort,
+    refetchOnReconnect: (feed) => isShort(feed) && "always",
+  });
+  useFocusEffect(useCallback(() => renewStaleFeed(), []));
+
+  async function refresh(): Promise<void> {
+    await queryClient.cancelQueries({ queryKey, exact: true });
+    await queryClient.prefetchInfiniteQuery({ ...paging, pages: 1, staleTime: 0 });
+  }
+
+  return { query, refresh };
+}
