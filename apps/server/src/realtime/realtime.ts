@@ -1,7 +1,7 @@
 import { limits, type ServerEvents } from "@tabletop/domain";
 import type { FastifyInstance } from "fastify";
 import type pg from "pg";
-import { Server, type DefaultEventsMap } from "socket.io";
+import { Server, type DefaultEventsMap, type Socket } from "socket.io";
 
 import { linkServers } from "./server-link";
 
@@ -33,6 +33,13 @@ export async function createRealtime(
     cors: { origin: "*" },
     // Room for an over-long message to be refused in words rather than by a dropped connection.
     maxHttpBufferSize: limits.requestBytes * 16,
+  });
+
+  // A socket's waiting frames leave in one system call instead of one each, which is most of their cost.
+  io.engine.on("flush", ({ request: { socket } }: Socket["conn"], packets: unknown[]) => {
+    if (packets.length === 1) return;
+    socket.cork();
+    process.nextTick(() => socket.uncork());
   });
 
   function deliverHere(deliveries: Delivery[]): void {

@@ -16,15 +16,18 @@ type Waiting = {
   reject: (error: unknown) => void;
 };
 
-const maxBatch = 500;
+/** Small enough that a crowd makes several batches, one being stored while the last is delivered. */
+const maxBatch = 100;
 
 /**
  * Commits messages in order of arrival. Those that arrive during one commit share the next, so a
- * busy server syncs the disk once for hundreds of messages and a quiet one adds no delay.
+ * busy server syncs the disk once for many messages and a quiet one adds no delay.
  */
 export function createMessageWriter(context: Context): MessageWriter {
   let waiting: Waiting[] = [];
   let writing = false;
+  // Deliveries and acks wait a turn, so that the database is already at work on the next batch.
+  const writingContext: Context = { ...context, afterCommit: (effect) => setImmediate(effect) };
 
   /** A statement can't see its own rows, so a batch ends before a repeat of one of its clientIds. */
   function takeBatch(): Waiting[] {
@@ -41,11 +44,13 @@ export function createMessageWriter(context: Context): MessageWriter {
       try {
         const outcomes = await retryLostRace(() =>
           storeMessages(
-            context,
+            writingContext,
             batch.map(({ draft }) => draft),
           ),
         );
-        outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+        writingContext.afterCommit(() =>
+          outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome)),
+        );
       } catch (error) {
         // Those behind it fail too: stored ahead of the resent batch, they would be out of order.
         for (const { reject } of [...batch, ...waiting]) reject(error);
