@@ -6,6 +6,7 @@ import { OperatorError } from "../operator-error";
 import { buildServer } from "../server";
 import { readSettings } from "../settings";
 import { copyToPostgres } from "./copy-to-postgres";
+import { demo } from "./demo";
 import { moderatorCommand } from "./moderator";
 import { serve } from "./serve";
 
@@ -21,6 +22,11 @@ program
   .command("serve")
   .description("serve the API, the chat and the web app")
   .action(async () => serve(await buildServer(readSettings(process.env))));
+
+program
+  .command("demo")
+  .description("serve a sample community on this machine only, from a data folder of its own")
+  .action(demo);
 
 program.addCommand(moderatorCommand);
 
