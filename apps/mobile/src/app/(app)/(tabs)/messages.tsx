@@ -1,13 +1,1 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-
-import { Screen } from "@/components/screen";
-
-export default function MessagesRoute(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Screen tab title={t("tabs.messages")}>
-      {null}
-    </Screen>
-  );
-}
+export { MessagesScreen as default } from "@/features/chat/messages-screen";

@@ -1,0 +1,129 @@
+import { type Conversation, toOneLine } from "@tabletop/domain";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { RoleBadge } from "@/components/badge";
+import { Icon } from "@/components/icon";
+import { Column, Row } from "@/components/stack";
+import { Text } from "@/components/text";
+import { Touchable } from "@/components/touchable";
+import { type ColorName, colors, radii, sizes, spacing } from "@/constants/theme";
+import { useCurrentUser, useViewerZone } from "@/lib/current-user";
+
+import { useChat } from "./chat-provider";
+import { ConversationAvatar, usePartner } from "./conversation-avatar";
+import { rowTimeLabel } from "./time-labels";
+
+const MAX_BADGE = 99;
+
+type Preview = { text: string; flag?: { label: string; color: ColorName } };
+
+/** What needs the user most: an unsent message, then unread ones, then their draft. */
+function usePreview({ id, kind, lastMessage, unreadCount }: Conversation): Preview {
+  const { t } = useTranslation("chat");
+  const me = useCurrentUser();
+  const { outbox, drafts } = useChat();
+  const draft = useStore(drafts, (all) => all[id]?.trim());
+  const stuck = useStore(outbox.store, ({ queue, stalled }) =>
+    queue.find(({ conversationId, refusal }) => conversationId === id && (stalled || refusal)),
+  );
+
+  if (stuck) return { text: stuck.body, flag: { label: t("inbox.unsent"), color: "danger" } };
+  if (draft && !unreadCount)
+    return { text: draft, flag: { label: t("inbox.draft"), color: "warning" } };
+  if (!lastMessage) return { text: t("inbox.nothingYet") };
+  const { body, hidden, sender } = lastMessage;
+  if (hidden) return { text: t("inbox.hidden") };
+  if (sender.id === me.id) return { text: t("said", { name: t("you"), body }) };
+  return { text: kind === "party" && body ? t("said", { name: sender.displayName, body }) : body };
+}
+
+type Props = { conversation: Conversation; now: number };
+
+export function ConversationRow({ conversation, now }: Props): ReactNode {
+  const { t } = useTranslation("chat");
+  const { id, title, pinned, unreadCount, lastMessage, createdAt } = conversation;
+  const partner = usePartner(conversation);
+  const { text, flag } = usePreview(conversation);
+  const preview = toOneLine(text);
+  const time = rowTimeLabel(lastMessage?.createdAt ?? createdAt, now, useViewerZone());
+  const unread = unreadCount > 0;
+  const spoken = [
+    title,
+    pinned && t("inbox.pinned"),
+    unread && t("inbox.unread", { count: unreadCount }),
+    flag?.label,
+    preview,
+    time,
+  ];
+
+  return (
+    <Touchable
+      aria-label={spoken.filter(Boolean).join(", ")}
+      onPress={() => router.navigate(`/chat/${id}`)}
+      style={[styles.row, pinned && styles.pinned]}
+    >
+      <ConversationAvatar conversation={conversation} size="lg" />
+      <Column gap="xxs" grow>
+        <Row>
+          <Row grow>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {partner && <RoleBadge user={partner} />}
+          </Row>
+          <Text variant="caption" color="secondary">
+            {time}
+          </Text>
+        </Row>
+        <Row>
+          {flag && (
+            <Text variant="smallStrong" color={flag.color}>
+              {flag.label}
+            </Text>
+          )}
+          <Text
+            variant="small"
+            color={unread ? "text" : "secondary"}
+            numberOfLines={1}
+            style={styles.preview}
+          >
+            {preview}
+          </Text>
+          {pinned && <Icon name="pushPin" size="sm" weight="fill" />}
+          {unread && (
+            <View style={styles.count}>
+              <Text variant="caption" color="onFill" align="center" style={styles.digits}>
+                {unreadCount > MAX_BADGE ? t("inbox.many", { max: MAX_BADGE }) : unreadCount}
+              </Text>
+            </View>
+          )}
+        </Row>
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  pinned: { backgroundColor: colors.card },
+  title: { flexShrink: 1 },
+  preview: { flex: 1 },
+  count: {
+    minWidth: sizes.icon.md,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.dangerFill,
+  },
+  digits: { fontWeight: "700" },
+});

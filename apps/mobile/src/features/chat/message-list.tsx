@@ -1,0 +1,111 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type Conversation, dayStart, type Message } from "@tabletop/domain";
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+
+import { spacing } from "@/constants/theme";
+import { useCurrentUser, useViewerZone } from "@/lib/current-user";
+import { useNow } from "@/lib/use-now";
+
+import { useChat } from "./chat-provider";
+import { incoming, type Line, lineKey } from "./lines";
+import { LatestPill, ListTop, NothingSaid } from "./list-edges";
+import { MessageRow } from "./message-row";
+import { MessageSheet } from "./message-sheet";
+import { useFollowLatest } from "./use-follow-latest";
+import { useIsWatched } from "./use-mark-read";
+
+/** Older messages are asked for this many screens before the top. */
+const PRELOAD_SCREENS = 2;
+
+type Props = { conversation: Conversation; lines: Line[]; above?: Line };
+
+export function MessageList({ conversation, lines, above }: Props): ReactNode {
+  const { t } = useTranslation("chat");
+  const { id, kind, gmId, members } = conversation;
+  const me = useCurrentUser();
+  const history = useChat().history(id);
+  const today = dayStart(useNow(), useViewerZone());
+  const list = useRef<FlashListRef<Line>>(null);
+  const { isFollowing, jumpToLatest, listProps } = useFollowLatest(list, lines, me.id);
+  const [chosen, setChosen] = useState<Message | null>(null);
+  const [onOpening] = useState(conversation);
+
+  const received = incoming(lines, me.id);
+  const latest = received.at(-1);
+  const firstUnread = received.find(
+    ({ seq }) => seq > onOpening.lastReadSeq && seq <= onOpening.lastSeq,
+  );
+  const [seenSeq, setSeenSeq] = useState(0);
+  if (isFollowing && latest && latest.seq > seenSeq) setSeenSeq(latest.seq);
+  useArrivalAnnouncement(latest, onOpening.lastSeq);
+
+  if (lines.length === 0 && !above) return <NothingSaid conversation={conversation} />;
+  return (
+    <View
+      role="log"
+      aria-label={t("list.label")}
+      // Rows that scroll into view are not news. Phones get an announcement instead.
+      aria-live={Platform.OS === "web" && isFollowing ? "polite" : "off"}
+      style={styles.fill}
+    >
+      <FlashList
+        ref={list}
+        {...listProps}
+        data={lines}
+        keyExtractor={lineKey}
+        getItemType={(line) => ("help" in line ? "help" : "text")}
+        renderItem={({ item, index }) => (
+          <MessageRow
+            line={item}
+            previous={lines[index - 1] ?? above}
+            isFirstUnread={item === firstUnread}
+            today={today}
+            kind={kind}
+            gmId={gmId}
+            members={members}
+            onOptions={setChosen}
+          />
+        )}
+        ListHeaderComponent={<ListTop history={history} />}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        onStartReached={history.loadOlder}
+        onStartReachedThreshold={PRELOAD_SCREENS}
+        keyboardShouldPersistTaps="handled"
+        // In a browser, "on-drag" would drop the focus whenever a message arrives.
+        keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}
+        contentContainerStyle={styles.content}
+      />
+      {!isFollowing && (
+        <LatestPill
+          count={received.filter(({ seq }) => seq > seenSeq).length}
+          onPress={jumpToLatest}
+        />
+      )}
+      {chosen && received.some((message) => message.id === chosen.id) && (
+        <MessageSheet message={chosen} onClose={() => setChosen(null)} />
+      )}
+    </View>
+  );
+}
+
+function useArrivalAnnouncement(latest: Message | undefined, seqOnOpening: number): void {
+  const { t } = useTranslation("chat");
+  const isWatched = useIsWatched();
+  const announced = useRef(seqOnOpening);
+  const announce = useEffectEvent(({ seq, sender, body }: Message) => {
+    if (seq <= announced.current) return;
+    announced.current = seq;
+    if (isWatched)
+      AccessibilityInfo.announceForAccessibility(t("said", { name: sender.displayName, body }));
+  });
+  useEffect(() => {
+    if (latest) announce(latest);
+  }, [latest]);
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,49 @@
+import type { Message } from "@tabletop/domain";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/button";
+import { Card } from "@/components/card";
+import { Sheet } from "@/components/sheet";
+import { Text } from "@/components/text";
+import { ReportSheet } from "@/features/moderation/report-sheet";
+
+type Props = { message: Message; onClose: () => void };
+
+export function MessageSheet({ message: { id, body, sender }, onClose }: Props): ReactNode {
+  const { t } = useTranslation("chat");
+  const [reporting, setReporting] = useState(false);
+
+  function openProfile(): void {
+    onClose();
+    router.push(`/users/${sender.id}`);
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t("message.optionsTitle", { name: sender.displayName })}
+      onClose={onClose}
+    >
+      <Card>
+        <Text selectable numberOfLines={4}>
+          {body}
+        </Text>
+      </Card>
+      <Button
+        variant="secondary"
+        icon="userCircle"
+        label={t("message.profile")}
+        onPress={openProfile}
+      />
+      <Button
+        variant="danger"
+        icon="flag"
+        label={t("message.report")}
+        onPress={() => setReporting(true)}
+      />
+      <ReportSheet target={reporting ? { type: "message", id } : null} onClose={onClose} />
+    </Sheet>
+  );
+}
