@@ -16,8 +16,8 @@ export const catalogue: Record<CatalogueKind, CatalogueEntry[]> = {
     "D&D 5e":
       "5e, dnd, d&d, d and d, dnd 5e, dnd 5, d&d 5, 5e dnd, 5th edition, fifth edition, dnd 5th edition, d&d 5th edition, 5.5e, dnd 2024, d&d 2024, dungeons and dragons, dungeons & dragons, dungeons and dragons 5e, dungeons & dragons 5e",
     "D&D 3.5e": "3.5e, dnd 3.5, dnd 3.5e, d&d 3.5",
-    "Pathfinder 2e": "pf2e, pf2, pf, pathfinder, pathfinder 2, pathfinder second edition",
-    "Pathfinder 1e": "pf1e, pf1, pathfinder 1, pathfinder first edition",
+    "Pathfinder 2e": "pf2e, pf 2e, pf2, pf, pathfinder, pathfinder 2, pathfinder second edition",
+    "Pathfinder 1e": "pf1e, pf 1e, pf1, pathfinder 1, pathfinder first edition",
     "Call of Cthulhu": "coc, coc 7e, cthulhu, call of cthulhu 7e",
     "Vampire: The Masquerade": "vtm, v5, vtm 5e, vampire, vampire masquerade",
     "Alien RPG": "alien",
@@ -69,7 +69,7 @@ export const catalogue: Record<CatalogueKind, CatalogueEntry[]> = {
     heroic: "epic",
     gritty: "grimdark",
     cozy: "cosy, wholesome",
-    "beginner-friendly": "newbie friendly, new player friendly",
+    "beginner-friendly": "beginner, beginners, newbie friendly, new player friendly",
   }),
 };
 

@@ -23,7 +23,7 @@ const atHome = grammar.compile("AT_HOME");
 const catalogueName = grammar.compile("SYSTEM|PLATFORM|TONE|ADVENTURE");
 const beforeAThing = grammar.compile("BEFORE_A_THING");
 
-/** `explained` holds the positions of the words that some cue has matched. */
+/** `explained` holds the positions of the words that the leading topic's cues matched. */
 export function doubtAbout(message: Message, explained: number[]): Doubt {
   const harmless = new Set([...explained, ...message.positionsOf(catalogueName)]);
   const offTopicWords = message

@@ -11,7 +11,7 @@ import { type Concepts, Grammar, type Pattern } from "./patterns/grammar";
 import { Message } from "./patterns/message";
 import { entriesOf } from "./text/lists";
 import { readWords } from "./text/read";
-import { compounds } from "./text/shorthand";
+import { compounds, shorthand } from "./text/shorthand";
 import { createSpeller } from "./text/speller";
 import { topicKeywords } from "./topics";
 import { type Strength, strengths } from "./topics/topic";
@@ -75,11 +75,16 @@ const keywords = wordsIn([...Object.values(appConcepts), ...cues.map((cue) => cu
 
 export const anyKeyword = grammar.compile([...new Set(keywords)].join());
 
-const spell = createSpeller({
+const speller = createSpeller({
   keywords,
-  otherWords: wordsIn([...plainWords, ...Object.values(context), ...compounds.keys()]),
+  otherWords: wordsIn([
+    ...plainWords,
+    ...Object.values(context),
+    ...compounds.keys(),
+    ...shorthand.keys(),
+  ]),
 });
 
 export function readMessage(text: string): Message {
-  return new Message(readWords(text, spell), grammar);
+  return new Message(readWords(text, speller), grammar);
 }

@@ -3,7 +3,7 @@ import type { HelpTopic } from "@tabletop/domain";
 import { type Doubt, doubtAbout } from "./doubt";
 import { readMessage } from "./keywords";
 import type { Message } from "./patterns/message";
-import { scoreTopics, type TopicScore } from "./score-topics";
+import { pointsFor, scoreTopics, type TopicScore } from "./score-topics";
 import { fold } from "./text/split";
 import type { Strength } from "./topics/topic";
 
@@ -26,7 +26,7 @@ export type TopicMatch = {
   evidence: Evidence;
 };
 
-const pointsToAnswer = 4;
+const pointsToAnswer = pointsFor.weak;
 const closeRunnerUp = 1.5;
 const mostAlternatives = 2;
 
@@ -38,7 +38,9 @@ const alwaysAnswered = (["apply", "frame", "verify", "delete"] as const).map((to
 
 /** Between two faint and equal cases, the menu is better than a guess. */
 function isCoinToss(best: TopicScore, runnerUp?: TopicScore): boolean {
-  return best.points === pointsToAnswer && runnerUp?.points === best.points;
+  return (
+    runnerUp !== undefined && best.points <= runnerUp.points && runnerUp.points < pointsFor.strong
+  );
 }
 
 function evidenceFor(message: Message, scores: TopicScore[], doubt: Doubt): Evidence {
@@ -62,16 +64,15 @@ function evidenceFor(message: Message, scores: TopicScore[], doubt: Doubt): Evid
 export function matchTopic(text: string): TopicMatch {
   const message = readMessage(text);
   const scores = scoreTopics(message);
-  const explained = scores.flatMap(({ cues }, place) =>
-    // Hints are loose, so only the leading topic's may vouch for a word.
-    cues.flatMap(({ cue, positions }) => (cue.strength === "hint" && place > 0 ? [] : positions)),
-  );
+  const explained = scores[0]?.cues.flatMap(({ positions }) => positions) ?? [];
   const doubt = doubtAbout(message, explained);
   const evidence = evidenceFor(message, scores, doubt);
 
   const [best, ...others] = scores.filter(({ points }) => points - doubt.points >= pointsToAnswer);
   if (best && !isCoinToss(best, others[0])) {
-    const close = others.filter(({ rank }) => best.rank - rank <= closeRunnerUp);
+    const close = others.filter(
+      ({ rank, points }) => best.rank - rank <= closeRunnerUp || points >= pointsFor.decisive,
+    );
     const alternatives = close.slice(0, mostAlternatives).map(({ topic }) => topic);
     return { topic: best.topic, alternatives, evidence };
   }

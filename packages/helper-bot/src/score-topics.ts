@@ -2,6 +2,7 @@ import type { HelpTopic } from "@tabletop/domain";
 
 import { type Cue, cues, grammar } from "./keywords";
 import type { Message } from "./patterns/message";
+import { topicKeywords } from "./topics";
 import type { Strength } from "./topics/topic";
 
 export type MatchedCue = { cue: Cue; positions: number[] };
@@ -15,7 +16,7 @@ export type TopicScore = {
   cues: MatchedCue[];
 };
 
-const pointsFor: Record<Strength, number> = {
+export const pointsFor: Record<Strength, number> = {
   naming: 11.5,
   decisive: 10,
   strong: 8,
@@ -29,6 +30,7 @@ const mostFurtherCues = 2;
 const mostFromHints = 7;
 const perMatchedWord = 0.1;
 const forBeingAskedAbout = 2.25;
+const forBeingOftenBackground = -0.75;
 
 const asking = grammar.compile("ASKING");
 
@@ -71,8 +73,13 @@ export function scoreTopics(message: Message): TopicScore[] {
       if (!best) return [];
       const points = pointsOf(best, further.length);
       // In "I was accepted. How do I leave?" the first sentence is only background.
-      const isAskedAbout = best.positions.some((position) => askingClauses.has(clauseAt(position)));
-      const rank = points + perMatchedWord * used.size + (isAskedAbout ? forBeingAskedAbout : 0);
+      const [subject] = best.cue.required.map((part) => message.positionsOf(part));
+      const isAskedAbout = subject?.some((position) => askingClauses.has(clauseAt(position)));
+      const rank =
+        points +
+        perMatchedWord * used.size +
+        (isAskedAbout ? forBeingAskedAbout : 0) +
+        (topicKeywords[topic].isOftenBackground ? forBeingOftenBackground : 0);
       return [{ topic, points, rank, cues: kept }];
     })
     .sort((a, b) => b.rank - a.rank);

@@ -23,10 +23,10 @@ export const actions = {
   SWITCH_ON: "turn|switch|toggle ~ on, enable, unmute, opt in, allow",
   JOIN: `
     join, apply, sign ~ up for|to, signup for, hop|jump in|into|on|onto, enroll, enrol, enlist,
-    take part, participate, be|become part|member of, register for, get in on,
-    put ~ name|myself in|down|forward|on, throw ~ hat|name, sit in|at, come aboard,
-    request|ask ~ SEAT, grab|claim|take|snag|reserve|book|get|secure|nab|score|land|want ~ SEAT,
-    want in, count me in, deal me in, sign me up, volunteer, rsvp, audition, try out for, tag along,
+    be|become part|member of, register for, get in on, put ~ name|myself in|down|forward|on,
+    throw ~ hat|name, sit in|at, come aboard, request|ask ~ SEAT,
+    grab|claim|take|snag|reserve|book|get|secure|nab|score|land|want ~ SEAT, want in, count me in,
+    deal me in, sign me up, volunteer, rsvp, audition, try out for, tag along,
     express|show|register ~ interest, get|be added|invited to, let me in|play, add me|myself to,
     enter GAME, subscribe to|in|for, inscribe, sign for|on, ask|asking for ~ SEAT, be considered,
     candidate myself, dibs, put in for, sign up from|as, have|fill|occupy ~ SEAT, =like ~ SEAT,
@@ -36,7 +36,9 @@ export const actions = {
     enroll|enrol myself, put myself up|forward, present myself, sign myself, inscription,
     submit|propose|nominate|suggest myself, enrollment, enrolment,
     gain ~ admittance|admission|entry, get on ~ list|roster, shot|chance at ~ SEAT, give me ~ SEAT,
-    lock ~ in, ask in, be in ~ parties|games|campaigns, WANT be in GAME`,
+    lock ~ in, ask in, be in ~ parties|games|campaigns, become [a] player, get yourself into|in,
+    =participate, participating, take part, want|like|love to be in GAME, slide into GAME,
+    get ~ to consider me, be added, be in it`,
   APPLIED: `
     applied, signed up for|to, asked|requested to join|play, requested ~ SEAT,
     sent|submitted|made ~ APPLICATION, put in ~ APPLICATION, threw ~ hat, asked for|about ~ SEAT,
@@ -46,17 +48,20 @@ export const actions = {
   LEAVE: `
     quit, exit, drop|bow|back|pull|opt|duck|dip|tap|peace|walk out, bail, resign, dropout,
     step away|down|back|out|aside, walk away, get ~ out of, unjoin, depart, abandon, part ways,
-    want out, count me out, get out $, get me out|off, take myself|me out|off, stop playing,
-    remove|drop|kick|delete|unenroll myself, ^ remove|drop|take me, please|you remove|drop me,
-    disband, give|free up my SEAT, vacate, forfeit, relinquish, withdraw, withdrawal, drop from,
-    peace out, bounce from, nope out, excuse myself, bow|get out of, walk from, take my leave,
-    extricate, cut ties, ghost ~ PARTY, break up with, retire from,
-    be removed|released|excused from, go out from|of, dip !into, i am out $, =leave, leaving, left,
-    ragequit, rage quit, ditch ~ GAME|one, get me out of, desist, get off ~ roster|list|GAME,
-    stop with ~ GAME, no longer playing|play in, drop GAME, retire my APPLICATION`,
+    want out, count me out, get out $, get me out|off, stop playing,
+    remove|drop|kick|delete|unenroll myself, please|you remove|drop me, disband,
+    give|free up my SEAT, vacate, forfeit, relinquish, withdraw, withdrawal, drop from, peace out,
+    bounce from, nope out, excuse myself, bow|get out of, walk from, take my leave, extricate,
+    cut ties, ghost ~ PARTY, break up with, retire from, be removed|released|excused from,
+    go out from|of, dip !into, i am out $, =leave, leaving, ragequit, rage quit, ditch ~ GAME|one,
+    get me out of, desist, get off ~ roster|list|GAME, stop with ~ GAME, no longer playing|play in,
+    drop GAME, retire my APPLICATION, take me out|off, take myself out|off,
+    end|stop|cancel|terminate my participation|membership-in|involvement, peacing out, dipping,
+    bouncing, noping out, ^ remove|drop me, give up my SEAT, unsubscribe from GAME, let one go,
+    turn down a GAME, not ~ able to keep playing, i|have left !my-APPLICATION|me|on-read`,
   HOST: `
     host, run, gm, dm, organize, referee, lead, narrate, facilitate, storytell, put together,
-    put on, refereed, be behind ~ screen, get behind ~ screen, master`,
+    put on, refereed, be behind ~ screen, get behind ~ screen, master, conduct a`,
   PUBLISH: `
     post, publish, advertise, list, promote, announce, put up|out, put ~ up, throw up, pitch, offer,
     submit, share, upload, launch`,
@@ -68,11 +73,11 @@ export const actions = {
     denial`,
   DECIDED: `
     accepted, approved, declined, rejected, denied, refused, turned ~ down|away, picked, chosen,
-    selected, admitted, passed over, waitlisted`,
+    selected, admitted, passed over, waitlisted, said yes|no to me`,
   KICK: `
     kick, boot, remove, drop, eject, expel, throw ~ out, get rid, uninvite, evict, oust, cut, fire,
     take ~ out|off, yeet, dismiss, replace, unaccept, bounce, toss, show ~ the door, send ~ packing,
-    give ~ the boot, let ~ go, part ways with, sack, banish, exclude`,
+    give ~ the boot, let ~ go, part ways with, sack, banish, exclude, kik, has to go`,
   REVIEW: `
     review, go|look|sort|read|sift through, look at|over, see, view, read, check, vet, screen, pick,
     choose, select, manage, handle, respond, answer, decide, find, show, where, list, process`,
@@ -101,7 +106,7 @@ export const actions = {
   PAY: `
     pay, premium, subscription, subscribe, pro version|plan|tier, upgrade, purchase, buy, paid,
     money, free version`,
-  TAP: "tap, click, press, hit, push, open, follow",
+  TAP: "tap, click, press, hit, push, open, =follow",
   LOGIN: `
     login, log|sign|logging|signing me|back|myself in|into, logged|signed in|into, authenticate,
     get ~ into|in-to my ACCOUNT, get back in|into, access ~ ACCOUNT,

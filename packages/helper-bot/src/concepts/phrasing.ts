@@ -14,11 +14,12 @@ export const phrasing = {
   WANT: `
     want, need, would like|love|prefer, wish, hoping, trying, looking to, keen, plan, ready to,
     thinking of|about, interested in, decided, going to, have to, got to, time to, itching, eager,
-    dying to, love to`,
+    dying to, love to, intend, would rather`,
   HOW_TO: `
     how ~ to, how do|can|would|should|does|could I|you|one|people|someone, how I, way to, let me,
     can|could|may I|you|anyone, WANT, where ~ I|to, possible to, option to, help me, please,
-    steps to|for, allowed to`,
+    steps to|for, allowed to,
+    ^ how JOIN|LEAVE|CHANGE|REMOVE|CREATE|HOST|ACCEPT|become|choose|stop|find|get`,
   WHERE: "where, find, locate, access, open, see, view, get|go to, show, check, look at, pull up",
   BROKEN: `
     broken, not ~ work|load|open|save|respond, fail, error, stuck, bug, buggy, glitch, glitchy,
@@ -39,7 +40,7 @@ export const phrasing = {
   CHANGED_MIND: `
     change ~ mind, second thoughts, regret, no longer want|interested|need, not interested,
     not want ~~ anymore, not mean to, nevermind, lost interest, not need|want ~~ anymore|longer,
-    found ~ another|different|other|better GAME`,
+    found ~ another|different|other|better GAME, not want ~~ any more`,
   YET: "yet, still, so far, ago, for|been ~ days|weeks|ages|week|hours, last week, forever, since",
   COUNT: "#, one, two, three, four, five, six, seven, eight, nine, ten, few, couple, several",
   WEEKDAY: `

@@ -1,56 +1,55 @@
 import { wordsOf } from "../text/lists";
 
-/** Words that fit any conversation about the app. A word that is neither here nor a keyword is foreign. */
+/** Words that fit any talk about the app. One that is neither here nor a keyword is foreign. */
 export const plainWords = wordsOf(`
-  i me my mine myself we us our ours ourselves you your yours he him his she her hers it itself they
-  them their theirs themselves one ones someone anyone everyone nobody something anything everything
-  nothing somewhere anywhere everywhere else other another each every either neither both all any
-  some none the a an this that these those there here such same own whoever whatever whenever
-  is are am was were be been being do does did done doing have having can could will would shall
-  should may might must ought not no yes yeah yep yup nope nah never ever always often sometimes
-  what which who whom whose when where why how whether if unless until till while because since so
-  than then though although but and or nor as at by for from in into inside of off on onto out over
-  to up down with within without about above across after against ahead along around away back before
-  behind below beside between during near next past per through under underneath via instead except
-  again already also anymore anyway apparently actually automatically barely basically certainly
-  completely currently definitely directly easily entirely especially even exactly finally fully
-  honestly hopefully immediately instantly just kinda kind sort later lately literally maybe mostly
-  normally now obviously once only otherwise perhaps possibly pretty probably properly quickly quite
-  randomly rather really recently seriously simply somehow soon still suddenly super sure together
-  too totally twice usually very well yet almost enough much many more most less least few lot lots
-  bit little bunch couple half several multiple single first second third last previous earlier early
-  late old new current recent specific particular certain different similar usual normal regular
-  actual real right correct possible able available ready easy hard quick fast slow simple long
-  short big small tiny huge high low good great fine nice cool awesome bad better worse fun neat
-  interesting perfect amazing fancy shiny special random whole entire full empty blank free busy
-  grey greyed red green blue top bottom side main fit suit suppose
-  hi hello hey heya hiya yo howdy sup greetings morning evening please sorry ok oh ah um uh hmm ugh
-  argh omg wtf lol lmao haha pls bro bruh dude mate man guys buddy help question wonder curious
-  confused confusing understand explain mean meaning know think guess feel believe realize realise
-  remember forget notice hope like love hate prefer care mind wish want need try asap urgent btw tbh
-  damn stupid dumb fucking fuck freaking bloody hell heck shit crap
-  get go come make take give put keep let see look seem show say tell ask answer use work happen
-  turn start begin end finish stop wait stay move change set find check open close add read write
-  type tap click press hit pick choose select save send receive allow appear leave bring call lose
-  hear meet play talk include require expect cost matter count decide miss sit run hold figure
-  scroll swipe load update install reinstall restart download enter submit handle deal
-  way thing stuff reason option button screen page tab menu setting settings section list card box
-  field form feature process step part point case place spot name word number limit amount version
-  time day week month year hour minute second moment while ago today tonight tomorrow yesterday night
-  weekend date oclock daily life job school shift family wife husband girlfriend boyfriend brother
-  sister home people person folks friend bot helper app account phone thumbsup lengthlimit timeslot
-  howmanycharacters symbols rest max maximum minimum total extra
-  watch ton best worst attach procedure regarding beginner experience experienced shy nervous
-  excited stuck hang awkward polite politely okay sound sounds sent typed wrote mention promise
-  claim fresh brand chance luck bother worry worried afraid scared sad happy angry annoyed upset
-  tired sick weird constantly throughout toward towards beyond somebody grab info basic basics
-  general rookie noob forward onward ages forever eventually meanwhile plus cause wanna original
-  originally temporary temporarily permanent permanently public private visible works thought told
-  went guide tutorial instructions tip support offer provide rid
-  automatic art live world vibe vibes ngl imo fr bestie fam kindly pray regard sir madam dear
-  thereof hand hands fizzled fizzle ended mark lodge gotta straight outright
-  intro expire bored confirm banner website site
-  idea mid cover covering fell fall apart repeat duplicate secret dream pin lurk ex aight sorta
-  gonna lowkey highkey deadass ong bet rip oof welp huh eh meh
-  assume shot lock front dead clean house length letter enquire inquire decision
+  a able about above accent account across actual actually add afraid after again against ages ago
+  ah ahead aight all allow almost along already also although always am amazing amount an and angry
+  annoyed another answer any anymore anyone anything anyway anywhere apart apologise apologize app
+  apparently appear are argh around art as asap ask asleep assume at attach attention automatic
+  automatically available away awesome awkward back bad banner barely basic basically basics be
+  because become been before begin beginner behind being believe below beside best bestie bet better
+  between beyond big bind bit blank bloody blue bored bot both bother bottom box boyfriend brand
+  bring bro brother bruh btw buddy bunch busy but button buy by call can card care case cause
+  certain certainly chance change check choose claim clean click close come complete completely
+  confirm confused confusing constantly cool correct cost could count couple cover covering crap
+  curious current currently daily damn date day dead deadass deal dear decide decision definitely
+  did different directly do does doing done down download drama dream dropdown dude dumb duplicate
+  during each earlier early easily easy eh either else empty end ended enough enquire enter entire
+  entirely especially even evening eventually ever every everyone everything everywhere ex exactly
+  except excited expect experience experienced expire explain extra fall fam family fancy fast
+  feature feel fell few field fighting figure finally find fine finish first fit fizzle fizzled
+  folks for forever forget form forward fr freaking free fresh friend from front fuck fucking full
+  fully fun general get gig girlfriend give go good grab grateful great green greetings grey greyed
+  guess guide guys haha half hand handle hands hang happen happy hard hate have having he hear heck
+  hell hello help helper her here hers hey heya hi high highkey him his hit hiya hmm hold home
+  honestly hope hopefully hour house how howdy howmanycharacters huge huh husband i idea if
+  immediately imo in include inquire inside install instantly instead instructions intend
+  interesting into intro is it itself job just keep kind kinda kindly know last late lately later
+  learn least leave length lengthlimit less let letter life like limit list literally little live
+  lmao load local lock lodge lol long longest look lose lot lots love low lowkey luck lurk madam
+  main make man many mark mate matter max maximum may maybe me mean meaning meanwhile meet meh
+  mention menu mid might mind mine minimum minute miss moment month more morning most mostly move
+  much multiple must my myself nah name near neat need neither nervous never new next ngl nice night
+  no nobody none noob nope nor normal normally not nothing notice now number obviously oclock of off
+  offer often oh ok old omg on once one ones ong only onto onward oof open option or original
+  originally other otherwise ought our ours ourselves out outright over own page part particular
+  past people per perfect perhaps permanent permanently person phone pick pin place play please plus
+  point polite politely possible possibly pray prefer press pretty previous private probably
+  procedure process promise properly provide public put question quick quickly quite random randomly
+  rather read ready real realise realize really reason receive recent recently red regard regarding
+  regular reinstall remember repeat require rest restart rid right rip rookie run sad same save say
+  scared school screen scroll second secret section see seem select send sent seriously set setting
+  settings several shall she shift shiny shit short shortest shot should show shy sick side similar
+  simple simply since single sir sister sit site skip slow small so some somehow someone something
+  sometimes somewhere soon sorry sort sorta sound sounds special specific spot start starter stay
+  step still stop story straight stuck stuff stupid submit such suddenly suit sup super support
+  suppose sure swipe symbols tab take talk tap tbh tell temporarily temporary than that the their
+  theirs them themselves then there thereof these they thing think third this those though thought
+  through throughout thumbsup till time timer timeslot tiny tip tired to today together told
+  tomorrow ton tonight too top total totally toward towards try turn tutorial twice type typed ugh
+  uh um under underneath understand unless until up update upset urgent us use usual usually version
+  very via vibe vibes visible wait want was watch way we website week weekend weird well welp went
+  were what whatever when whenever where whether which while who whoever whole whom whose why wife
+  will wish with within without wonder word work works world worried worry worse worst would write
+  wrote wtf yeah year yep yes yesterday yet yo you your yours yourself yup
 `);

@@ -21,7 +21,7 @@ export const things = {
 
   GAME: `
     game, campaign, table, oneshot, adventure, chronicle, westmarch, LISTING, party, group, lfg,
-    rpg, ttrpg, module, one off, playgroup`,
+    rpg, ttrpg, module, one off, playgroup, lobby`,
   LISTING: `
     listing, posting, my|a|the|this|that|our|lfg|lfp|game|campaign|new|old post|posts,
     my|a|an|the announce|announcement, my notice`,
@@ -38,7 +38,9 @@ export const things = {
   AS_GM: `
     i am gm|dm|=host|storyteller|keeper, as gm|dm|=host|storyteller|keeper, gm|dm here, OWN_LISTING,
     i [am] run|host|gm|dm, my players|applicants`,
-  SEAT: "seat, spot, slot, place, space, opening, vacancy, chair, room for, position",
+  SEAT: `
+    seat, spot, slot, space, opening, vacancy, chair, room for, position,
+    a|my|the|one|open|free|last|your|his|her|their|that place, places, my place`,
   APPLICATION: `
     application, request, submission, join request, signups, my app|apps to|for|was|got|still,
     my apps, candidature, candidacy, petition, my submission|bid|entry|inscription, my pitch to,
@@ -52,7 +54,9 @@ export const things = {
     PERSON [has|have|had|is|are|who|that] applied|applying|applies, in ~ queue|line for MY_GAME,
     applications|requests waiting, any bites|takers|interest, bites, takers,
     the|a|my|this|new|any|each|one candidate, candidates, new|any apps, apps for MY_GAME, bitten,
-    PERSON who ~ want|wants ~ JOIN|enter, people|PLAYER|ones i ~ DECIDED, join requests`,
+    PERSON who ~ want|wants ~ JOIN|enter, people|PLAYER|ones i ~ DECIDED, join requests,
+    COUNT|many|some PERSON ~ want|wants|wanting ~ join, applications to go|review|read|check|answer,
+    petitioner, did|has anyone|someone apply`,
   SESSION: `
     session, game night, meetup, gamenight, get together, game day, partida`,
   FEED: `
@@ -70,18 +74,20 @@ export const things = {
     text based, play by post, pbp, in person, osr, roleplay, rp, combat, spooky, scary, funny,
     chill, veteran, superhero, western, steampunk, noir, pirate, post apocalyptic, lighthearted,
     relaxed, story|narrative driven|focused|heavy, drop in, short term, ongoing, adult, 18,
-    kid friendly, low|high level, space opera, urban fantasy, old school, crunchy, rules light|lite`,
+    kid friendly, low|high level, space opera, urban fantasy, old school, crunchy, rules light|lite,
+    fortnightly`,
 
   MESSAGE: "message, text, note, reply, comment, what I ~ typed|wrote|sent|said|type|write|send",
   CHAT: `
     chat, conversation, chatroom, channel, thread, room, messages, messaging, discussion, messenger,
-    lobby, common room, group space, forum, server for`,
+    common room, group space, forum, server for`,
   EMAIL: "email, mail, inbox, gmail, outlook, hotmail, yahoo, mailbox, icloud, protonmail",
   LINK: "link, url, hyperlink",
   INTERNET: `
     internet, wifi, signal, reception, connection, network, connectivity, mobile|cell|cellular data,
-    no|bad|lost|lose|poor service|data|bars, coverage, 4g, 5g, lte, hotspot, out of data, server,
-    net, connexion, broadband, bandwidth, vpn, wireless, airplane mode, data mobile, without data`,
+    no|bad|lost|lose|poor service|data|bars, coverage, 4g, 5g, lte, hotspot, out of data, net,
+    connexion, broadband, bandwidth, vpn, wireless, airplane mode, data mobile, without data,
+    the server|servers`,
   PHONE: "phone, device, iphone, android, tablet, ipad, mobile, lock screen, lockscreen",
 
   CHARACTER: `
@@ -93,7 +99,7 @@ export const things = {
     dwarf, halfling, gnome, orc, dragonborn, aasimar, tabaxi, goliath, drow, warforged, genasi,
     kobold, firbolg, kenku, barb, pally, sorc, magic user, thief, assassin, swashbuckler, champion,
     oracle, summoner, magus, sorceress, knight, warrior, healer, netrunner, half elf|orc, kindred,
-    lizardfolk`,
+    lizardfolk, goblin, bugbear, hobgoblin, tortle, changeling, blorbo`,
   MY_CHARACTER: "MY ~ CHARACTER|CLASS",
   STATS: `
     stat, ability scores|score, attribute, class, level, multiclass, subclass, str, dex, con, wis,
@@ -101,7 +107,8 @@ export const things = {
   SHEET_SITE: `
     dndbeyond, on|from|my|to|with|in|use beyond, beyond sheet|link|character|account|url|profile,
     sheet site|website|link|url, online|digital|external|linked ~ sheet|CHARACTER, pathbuilder,
-    another|other|external|different site|website, character builder|site|url, dicecloud, demiplane`,
+    another|other|external|different site|website, character builder|site|url, dicecloud, demiplane,
+    mythweavers, myth weavers, hero lab, herolab, another|other app`,
 
   ACCOUNT: "account, membership, registration, profile, login",
   PERSONAL_DATA: `
@@ -115,10 +122,10 @@ export const things = {
   LABEL: "label, tag, badge, marker, marked, flag, sign, notice, status, says, stamp, word, shows",
   APP: "app, on here, this site|platform|service|thing|place, in here, your system|servers|database",
   ADVENTURE: `
-    curse of strahd, strahd, cos, ravenloft, barovia, phandelver, lost mine|mines, lmop, waterdeep,
+    curse of strahd, strahd, ravenloft, barovia, phandelver, lost mine|mines, lmop, waterdeep,
     dragon heist, avernus, icewind dale, frostmaiden, tomb of annihilation, saltmarsh, witchlight,
     storm kings, eberron, spelljammer, planescape, dragonlance, faerun, forgotten realms,
     wildemount, vecna, kingmaker, abomination vaults, nyarlathotep, dungeon crawl, megadungeon,
     critical role, dimension 20, pbta, numenera, cypher, mausritter, vaesen, cairn, troika,
-    ironsworn, deadlands, paranoia, werewolf, fabula ultima, draw steel`,
+    ironsworn, deadlands, paranoia, werewolf, fabula ultima, draw steel, adnd`,
 };

@@ -7,13 +7,13 @@ export type Concepts = Record<string, string>;
 
 export type Step = { pattern: Pattern; gap: number; kind: "required" | "optional" | "forbidden" };
 
-type Shape =
-  | { kind: "word" }
-  | { kind: "choice"; options: Pattern[] }
-  | { kind: "sequence"; first: Pattern; steps: Step[] };
-
-/** `starts` lists the larger patterns that can begin with this one. */
-export type Pattern = Shape & { id: number; starts: Pattern[] };
+/** A word, or else any of the patterns that start it, followed by its steps. */
+export type Pattern = {
+  id: number;
+  steps: Step[];
+  /** The larger patterns that can begin with this one. */
+  starts: Pattern[];
+};
 
 export const marks = { clauseStart: "^", clauseEnd: "$", question: "?", number: "#" };
 
@@ -76,8 +76,7 @@ export class Grammar {
   }
 
   #choice(sources: string[]): Pattern {
-    const options = sources.map((source) => this.compile(source));
-    return this.#add({ kind: "choice", options }, options);
+    return this.#add(sources.map((source) => this.compile(source)));
   }
 
   #sequence([opening = "", ...terms]: string[]): Pattern {
@@ -85,7 +84,7 @@ export class Grammar {
     const steps = terms.flatMap((term, at) =>
       gaps.has(term) ? [] : [this.#step(term, gaps.get(terms[at - 1] ?? "") ?? 0)],
     );
-    return this.#add({ kind: "sequence", first, steps }, [first]);
+    return this.#add([first], steps);
   }
 
   #step(term: string, gap: number): Step {
@@ -100,7 +99,7 @@ export class Grammar {
 
   #word(source: string): Pattern {
     const key = markKeys.has(source) ? source : this.#keyOf(source);
-    const pattern = this.words.get(key) ?? this.#add({ kind: "word" }, []);
+    const pattern = this.words.get(key) ?? this.#add([]);
     this.words.set(key, pattern);
     return pattern;
   }
@@ -111,8 +110,8 @@ export class Grammar {
     return source !== word || isInflected(word) ? exactKey(word) : stemOf(word);
   }
 
-  #add(shape: Shape, openers: Pattern[]): Pattern {
-    const pattern = Object.assign(shape, { id: this.size, starts: [] });
+  #add(openers: Pattern[], steps: Step[] = []): Pattern {
+    const pattern = { id: this.size, steps, starts: [] };
     this.size += 1;
     for (const opener of openers) opener.starts.push(pattern);
     return pattern;

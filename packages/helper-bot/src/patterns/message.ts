@@ -14,30 +14,41 @@ const fillers = new Set(
     currently accidentally completely totally quickly always suddenly somehow kinda like maybe
   `),
 );
+const mostFillers = 3;
+const owners = new Set(["my", "our"]);
 const nowhere: readonly Span[] = [];
 
-function isAmong(spans: Span[], start: number, end: number): boolean {
+function isAmong(spans: readonly Span[], start: number, end: number): boolean {
   return spans.some((span) => span.start === start && span.end === end);
+}
+
+function union(spans: readonly Span[], more: readonly Span[]): readonly Span[] {
+  if (spans.length === 0) return more;
+  if (more.length === 0) return spans;
+  return spans.concat(more.filter(({ start, end }) => !isAmong(spans, start, end)));
 }
 
 /** A message's words, ready to be asked where any pattern of a grammar occurs. */
 export class Message {
   readonly words: readonly Word[];
-  readonly #found = new Map<Pattern, readonly Span[]>();
-  /** Set for the patterns whose first word is in the message; the others cost one look-up. */
-  readonly #possible: Uint8Array;
+  /** By pattern id. */
+  readonly #found: (readonly Span[] | undefined)[];
+  /** By pattern id, the openers worth trying; unset where the message lacks every first word. */
+  readonly #openers: (Pattern[] | undefined)[];
   /** For each position, how many words before it are not fillers. */
   readonly #solidBefore = [0];
 
   constructor(words: readonly Word[], grammar: Grammar) {
     this.words = words;
-    this.#possible = new Uint8Array(grammar.size);
+    this.#found = Array(grammar.size);
+    this.#openers = Array(grammar.size);
     const note = (key: string, start: number, end: number): void => {
       const pattern = grammar.words.get(key);
       if (!pattern) return;
       const span = { start, end, positions: start < end ? [start] : [] };
-      this.#found.set(pattern, [...(this.#found.get(pattern) ?? []), span]);
-      this.#allow(pattern);
+      const earlier = this.#found[pattern.id];
+      this.#found[pattern.id] = earlier ? [...earlier, span] : [span];
+      if (!earlier) this.#offerToLarger(pattern);
     };
     let solid = 0;
     words.forEach(({ text, clause, endsQuestion }, at) => {
@@ -53,10 +64,7 @@ export class Message {
   }
 
   find(pattern: Pattern): readonly Span[] {
-    if (!this.#possible[pattern.id]) return nowhere;
-    const spans = this.#found.get(pattern) ?? this.#search(pattern);
-    this.#found.set(pattern, spans);
-    return spans;
+    return (this.#found[pattern.id] ??= this.#search(pattern));
   }
 
   has(pattern: Pattern): boolean {
@@ -74,24 +82,20 @@ export class Message {
       .join(" ");
   }
 
-  #allow(pattern: Pattern): void {
-    if (this.#possible[pattern.id]) return;
-    this.#possible[pattern.id] = 1;
-    for (const larger of pattern.starts) this.#allow(larger);
+  #offerToLarger(opener: Pattern): void {
+    for (const larger of opener.starts) {
+      const others = this.#openers[larger.id];
+      if (others) others.push(opener);
+      else {
+        this.#openers[larger.id] = [opener];
+        this.#offerToLarger(larger);
+      }
+    }
   }
 
   #search(pattern: Pattern): readonly Span[] {
-    if (pattern.kind === "word") return nowhere;
-    if (pattern.kind === "choice") {
-      const spans: Span[] = [];
-      for (const option of pattern.options) {
-        for (const span of this.find(option)) {
-          if (!isAmong(spans, span.start, span.end)) spans.push(span);
-        }
-      }
-      return spans;
-    }
-    let spans = this.find(pattern.first);
+    let spans = nowhere;
+    for (const opener of this.#openers[pattern.id] ?? []) spans = union(spans, this.find(opener));
     for (const step of pattern.steps) {
       if (spans.length === 0) break;
       spans = this.#extend(spans, step);
@@ -101,6 +105,7 @@ export class Message {
 
   #extend(spans: readonly Span[], { pattern, gap, kind }: Step): readonly Span[] {
     const nextSpans = this.find(pattern);
+    if (nextSpans.length === 0) return kind === "required" ? nowhere : spans;
     if (kind === "forbidden") {
       return spans.filter((span) => !nextSpans.some((next) => this.#follows(span, next, gap)));
     }
@@ -116,7 +121,10 @@ export class Message {
   }
 
   #follows(span: Span, next: Span, gap: number): boolean {
-    if (next.start < span.end || next.start > span.end + gap + 3) return false;
+    // "My" and "my place" share a word when a pattern asks for "my SEAT".
+    const sharesWord = next.end > span.end && owners.has(this.words[next.start]?.text ?? "");
+    if (next.start < span.end - Number(sharesWord)) return false;
+    if (next.start > span.end + gap + mostFillers) return false;
     const between = (this.#solidBefore[next.start] ?? 0) - (this.#solidBefore[span.end] ?? 0);
     return between <= gap && this.words[span.start]?.clause === this.words[next.end - 1]?.clause;
   }

@@ -29,18 +29,20 @@ export const shorthand = tableOf(`
   cancelled = canceled, levelled = leveled, labelled = labeled, customise = customize,
   organise = organize, synchronise = synchronize, synch = sync, personalised = personalized,
   behaviour = behavior, rejoin = join again, reapply = apply again, repost = post again,
-  reapplying = applying again, fav = favorite, favourite = favorite, sry = sorry
+  reapplying = applying again, fav = favorite, favourite = favorite, sry = sorry,
+  urself = yourself, gamemaster|dungeonmaster = gm, signin|logon = login, signout = logout,
+  aeroplane = airplane, westmarches = westmarch, thankyou = thanks, lil = little
 `);
 
 /** Two words with one meaning, joined so that neither half counts as a keyword on its own. */
 export const compounds = tableOf(`
-  game master|dungeon master|games master|gamemaster|dungeonmaster = gm,
+  game master|dungeon master|games master = gm,
   game masters|dungeon masters = gms, time zone = timezone, time zones = timezones,
   e mail = email, e mails = emails, pass word = password, user name = username,
   nick name = nickname, one shot|1 shot = oneshot, one shots = oneshots, wi fi = wifi,
-  off line = offline, on line = online, no one = nobody, some one = someone, any one = anyone,
-  log in|sign in|log into|sign into|log on|log onto|signin|logon|logging in|signing in = login,
-  log out|sign out|log off|signout = logout, re send = resend, re sync = resync,
+  off line = offline, on line = online, no one = nobody,
+  log in|sign in|log into|sign into|log on|log onto|logging in|signing in = login,
+  log out|sign out|log off = logout, re send = resend, re sync = resync,
   re open = reopen, re try = retry, re apply = apply, re sent = resent, re link = relink,
   re import = reimport, re list = relist, re enable = enable, un hide = unhide, un mute = unmute,
   un block = unblock, un apply = unapply, un join = unjoin, un verified = unverified,
@@ -48,10 +50,10 @@ export const compounds = tableOf(`
   character limit|character count|word limit|word count|character max|letter limit = lengthlimit,
   many characters = howmanycharacters, special characters|special character = symbols,
   time frame = timeframe, frame rate = framerate, time slot = timeslot, time slots = timeslots,
-  west marches|west march|westmarches = westmarch, week end = weekend, role play = roleplay,
+  west marches|west march = westmarch, week end = weekend, role play = roleplay,
   role playing = roleplay, home brew = homebrew, table top = tabletop, sign ups = signups,
-  dnd beyond|dd beyond = dndbeyond, air plane|aeroplane = airplane, day light = daylight,
+  dnd beyond|dd beyond = dndbeyond, air plane = airplane, day light = daylight,
   post office = postoffice, book report = bookreport, in box = inbox, chat room = chatroom,
   back story = backstory, stat block = statblock, good bye = goodbye, good night = goodnight,
-  never mind = nevermind, thank you = thanks, thankyou = thanks, black list = blacklist
+  never mind = nevermind, thank you = thanks, black list = blacklist
 `);

@@ -6,14 +6,21 @@ const notations: [RegExp, string][] = [
   [/(?:https?:\/\/)?(?:www\.)?\b(?:dndbeyond\.com|ddb\.ac)\S*/g, " dndbeyond link "],
   [/https?:\/\/\S+/g, " link "],
   [/\b[\w.+-]{1,64}@[\w-]+\.[\w.]+/g, " email "],
-  [/\ba?d ?[&n] ?d\b/g, "dnd"],
+  [/\b(a?)d ?[&n] ?d(?![a-z])/g, "$1dnd"],
+  [/([a-z]{3})(\d(?:\.5)?e)\b/g, "$1 $2"],
   [/(?:[+−]|\B-|\b(?:plus|minus)) ?(?:[12]|one|two) ?days?\b|\([+−-][12]\)/g, " daytag "],
   [/\b\d{1,2}(?:[:.]\d\d)? ?[ap]\.?m\b|\b\d{1,2}:\d\d\b/g, " oclock "],
   [/\bw\/o\b/g, " without "],
   [/\b(how|want|need|where|trying|able|way) 2\b(?! more| player| seat)/g, "$1 to"],
   [/\b(anything|everything|any (?:day|night|system|platform|tone)) but\b/g, "$1 except"],
-  [/\b(mon|tue|wed|thu|fri|sat)([a-z]{0,6}) ?[-–] ?(?=tue|wed|thu|fri|sat|sun)/g, "$1$2 to "],
+  [
+    /\b(mon|tue|wed|thu|fri|sat|sun)([a-z]{0,6}) ?[-–] ?(?=mon|tue|wed|thu|fri|sat|sun)/g,
+    "$1$2 to ",
+  ],
   [/[👍🙏👌🙌❤]/gu, " thumbsup "],
+  [/\bid (?=like|love|rather|prefer|want|be|really|just)/g, "i would "],
+  [/\b1:1\b/g, "1on1"],
+  [/\bvampire:/g, "vampire"],
   [/&/g, " and "],
 ];
 
@@ -25,7 +32,8 @@ export function fold(text: string): string {
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, "")
-    .replace(/[’‘`ʼ]/g, "'");
+    .replace(/[’‘`ʼ]/g, "'")
+    .replace(/[^\S\n]+/g, " ");
 }
 
 export function splitWords(text: string): TypedWord[] {

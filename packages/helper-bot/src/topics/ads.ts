@@ -8,7 +8,8 @@ export const ads: TopicKeywords = {
       publicity, advertizing, advertizement, propaganda, spons, sales pitch, product placement,
       many|these|the|no|of|remove|stop|see|seeing|with|without|off|showing|why adds, ^ adds $,
       shill, shilling, hawking, peddling, flogging, plugging, upsell, upsells,
-      paid posts|content|cards|placement, reclame, adds everywhere|are|keep`,
+      paid posts|content|cards|placement, reclame, adds everywhere|are|keep, reklama, werbung,
+      publicidad, anuncios, pubs`,
   },
   decisive: [
     "ads|adverts|advertisements|commercials|advertisers|sponsored|adblock|adblocker|adfree",
@@ -33,6 +34,7 @@ export const ads: TopicKeywords = {
     "APP ~ make money",
     "marketing|junk|products & FEED|APP",
     "=ad",
+    "to advertise $|here|on|with & !GAME|players",
   ],
   weak: ["premium"],
   hints: `

@@ -2,13 +2,17 @@ import type { TopicKeywords } from "./topic";
 
 export const applicationStatus: TopicKeywords = {
   concepts: {
+    REFUSED: `
+      declined, rejected, denied, refused, turned ~ down|away, passed over, waitlisted,
+      not picked|chosen|accepted|selected`,
     NO_ANSWER: `
       NOT ~ hear|respond|response|reply|answer|word|news|update|decision|decide|feedback|got-back,
       heard|got nothing, ghost, ignore, radio silence, crickets, silence, left on read, unanswered,
       sitting there, in limbo, left ~ hanging, waiting, nothing ~ happened|back|yet|since,
       left me on read, nothing since, not ~ heard, no word|answer|reply|response, no sign of life,
       gone quiet|silent, tumbleweed, sitting for|since, nada, zilch, not said anything, holdup,
-      hold up, taking so|this long, taking forever|ages, not ~ gotten back, no yes`,
+      hold up, taking so|this long, taking forever|ages, not ~ gotten back, no yes, left ~ on read,
+      said anything`,
     OUTCOME: `
       status, update on|about, news, word on, result, outcome, decision, verdict, progress,
       response, hear back|from, state, stand, answer, movement, fate, holdup`,
@@ -20,7 +24,7 @@ export const applicationStatus: TopicKeywords = {
     "OUTCOME ~ MY ~ APPLICATION & !AS_GM",
     "application|request status",
     "APPLIED & NO_ANSWER & !APPLICANT & !CANCEL|LEAVE",
-    "GM|they|anyone|he|she ~ ACCEPT|DECLINE|pick|choose me & !LEAVE|have-to|need-to",
+    "GM|they|anyone|he|she ~ ACCEPT|DECLINE|pick|choose me & !LEAVE|have-to|need-to|so-they|so-GM",
     "if|whether|know I got|made|am in|it $",
     "did|have I make|made ~ cut",
     "they|GM|he|she ~ say|said yes|no & me|my|did|has|if & !AS_GM",
@@ -33,7 +37,7 @@ export const applicationStatus: TopicKeywords = {
     "did|has MY ~ APPLICATION ~ reach|arrive|get-to|land|deliver",
   ],
   strong: [
-    "i ~ BE DECIDED & !HOW_TO-get|ALERT",
+    "i ~ BE REFUSED & !HOW_TO-get|ALERT|apply-again",
     "keep|always getting|being DECIDED",
     "still|says|stuck|shows|why|mean|long ~ pending",
     "pending & YET|mean|status|mine",
@@ -46,12 +50,12 @@ export const applicationStatus: TopicKeywords = {
     "APPLIED & OUTCOME|DECIDED|any-luck|how-long|when & !APPLICANT",
     "^|so am i in GAME|yet|or|$",
     "did i get|make into|in|it-into|it-in",
-    "ACCEPT|DECLINE me",
+    "ACCEPT|DECLINE me & !LEAVE",
     "let me in & did|has|yet|will-they|will-GM",
     "APPLICATION ~ DECIDED & !AS_GM",
     "did i get ~ SEAT",
     "get|gets|got back to me|you",
-    "has|have|did|when|will GM|they ~ decide|pick|choose|answer|respond|reply|read|seen|look|get-back & !AS_GM|MESSAGE|profile",
+    "has|have|did|when|will GM|they ~ decide|pick|choose|answer|respond|reply|read|seen|look|get-back & !AS_GM|MESSAGE|profile|look-at-me",
     "waiting to hear|find-out|know",
     "am|was i ~ running|shortlist|shortlisted|considered|list|team|roster",
     "approval|acceptance|decision|response ~ take & how-long",
@@ -78,6 +82,17 @@ export const applicationStatus: TopicKeywords = {
     "applications ~ i have",
     "APPLIED & or not",
     "says|shows|marked DECIDED",
+    "application tracker|tracking|history|list",
+    "APPLIED|applied & reason|reasons|an-l|ls",
+    "was|is it a no|yes",
+    "GAME|GM|anyone|who ~ said yes|no to me",
+    "state|status ~ my APPLICATION",
+    "still ~ chance|shot|hope & GAME|APPLIED",
+    "^ am i in ~ GAME",
+    "how long ~ wait & GM|APPLIED|APPLICATION",
+    "did i get gig|job|part",
+    "did|has ~ GM pick|choose|decide",
+    "told|know|hear if ~ REFUSED",
   ],
   fair: [
     "pending",
@@ -90,6 +105,7 @@ export const applicationStatus: TopicKeywords = {
     "waiting ~ GM|approval|answer|response|reply|decision|hear",
     "NO_ANSWER & GAME & YET",
     "^ applications $",
+    "i ~ BE DECIDED & !HOW_TO-get|ALERT",
   ],
   weak: ["APPLIED", "DECIDED", "status", "any news|update|word|updates", "NO_ANSWER & YET"],
   hints: `

@@ -1,6 +1,7 @@
 import type { TopicKeywords } from "./topic";
 
 export const apply: TopicKeywords = {
+  isOftenBackground: true,
   concepts: {
     THAT_GAME: `
       this|that|their|his|her|someones|elses ~ GAME, GAME I ~ like|want|found|saw|love,
@@ -19,13 +20,14 @@ export const apply: TopicKeywords = {
     "how-long|lengthlimit|limit|cap|max|howmanycharacters & application message|text|note",
     "do|does|must ~ GM ~ have-to|need-to ACCEPT me",
     "do i ~ need|have-to ~ approval|approved|accepted|invite & !HOST|PUBLISH",
+    "which|what CHARACTER ~ i apply|join",
   ],
   strong: [
     "=apply|applying to|for|on|at ~ GAME|SEAT|SYSTEM|one|multiple|several|it",
     "=apply|applying ~ again|twice|multiple",
     "HOW_TO =apply !a|an",
     "CANNOT ~ =apply|=join",
-    "HOW_TO JOIN ~ GAME|SESSION|SYSTEM & !DAY",
+    "HOW_TO JOIN ~ GAME|SESSION|SYSTEM & !DAY|APPLICANT|MY_GAME",
     "HOW_TO JOIN [it|one|them|in] $ & !what-can-i",
     "=request|=ask|asking|requesting to join|play & !my-request",
     "HOW_TO ask|tell|let|convince ~ GM ~~ join|play|SEAT|interested|let-me|want-in",
@@ -39,7 +41,7 @@ export const apply: TopicKeywords = {
     "application message|note|text|form",
     "JOIN ~ several|multiple|two|many|more-than-one ~ GAME & !joined|APPLIED",
     "JOIN ~ from ~ card|FEED",
-    "SEAT & =like|want|take|have one|it|in|that & !AS_GM|back|APPLICANT",
+    "SEAT & =like|want|take|have one|it|in|that & !AS_GM|back|APPLICANT|NOT",
     "HOW_TO respond|reply|answer ~ LISTING|lfp|GM-ad",
     "HOW_TO be in|on THAT_GAME",
     "ask|asking for SEAT & !APPLIED",
@@ -51,14 +53,19 @@ export const apply: TopicKeywords = {
     "dibs",
     "JOIN ~ the ~ GAME & !APPLIED|joined",
     "GM ~ want|look-for|expect|like ~~ application|applicant",
-    "when|while|before|after i ~ =join|=apply & !CHAT|MESSAGE-history|verify|dm|CONTACT",
+    "when|while|after i ~ =join|=apply & !CHAT|verify|dm|CONTACT",
     "just show up",
     "first come",
     "picked|chose|found ~ GAME & now|next",
     "CHARACTER ~ i apply|join with",
     "pitch|introduce|sell ~ to GM",
-    "WANT be in|on|part ~ GAME",
+    "want|like|love [to] be in|on|part ~ GAME",
     "give me ~ SEAT",
+    "become [a] player",
+    "JOIN it|there & how",
+    "so they|GM pick|choose|accept me",
+    "one|a|last SEAT left|remaining|open & how",
+    "consider me",
   ],
   fair: [
     "JOIN ~ GAME|SESSION|SYSTEM",

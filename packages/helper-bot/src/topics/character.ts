@@ -9,7 +9,7 @@ export const character: TopicKeywords = {
   },
   decisive: [
     "CHARACTER|CLASS|STATS & BY_HAND",
-    "CREATE|CHANGE|REMOVE|retire a|an|my|new|another|second|old ~ CHARACTER & !SHEET_SITE|sync|LINK|apply|application",
+    "CREATE|CHANGE|REMOVE|retire a|an|my|new|another|second|old ~ CHARACTER & !SHEET_SITE|sync|LINK|JOIN|application",
     "CHANGE|REMOVE|retire|create|add CHARACTER & !SHEET_SITE|sync|LINK|apply|application",
     "character editor|creator|creation|card|page|list|slots|profile|tab|name",
   ],
@@ -30,6 +30,8 @@ export const character: TopicKeywords = {
     "NOT ~ use|have ~ str|dex|stats|ability-scores|six",
     "need|require|required|skip|leave ~ stats",
     "howmanycharacters & save|make|create|add|keep|allowed|profile & !BIO|NAME|APPLICATION|MESSAGE",
+    "put|add|enter|record|list ~ my ~ CLASS",
+    "where ~ put|add|enter THEM & CLASS|CHARACTER",
   ],
   fair: [
     "MY_CHARACTER",
@@ -37,6 +39,9 @@ export const character: TopicKeywords = {
     "my STATS",
     "STATS ~ optional|required|blank|empty|field|fields",
     "roll up ~ CHARACTER",
+    "=list|=add|=have|enter two|multiple|both|second classes|class",
+    "typed|entered|put & STATS",
+    "characters ~ have-to|must|need-to",
   ],
   weak: ["CHARACTER", "stats", "howmanycharacters"],
   hints: `

@@ -7,7 +7,8 @@ export const directMessage: TopicKeywords = {
       individually, personally, just one|him|her PERSON|$, only one PERSON, on the side, secretly,
       without ~ others|everyone|party|group|rest ~ seeing|knowing|reading, quiet|private word,
       just between, for ~ eyes only, in confidence, discreetly, solo, separately, away from ~ PARTY,
-      in secret, a secret, =outside ~ GROUP_CHAT, 1 1, so|that|which ~ PARTY|others ~ not see`,
+      in secret, a secret, =outside ~ GROUP_CHAT, 1 1, so|that|which ~ PARTY|others ~ not see,
+      just|only to THEM, not in front of, side chat|conversation|message`,
     SOMEONE:
       "PERSON, THEM, GM, another|other|one|specific|single|fellow PERSON, my|their PERSON|GM",
   },
@@ -18,6 +19,8 @@ export const directMessage: TopicKeywords = {
     "send|start|open|write|shoot|read|answer|reply-to|got|received a|an|new pm",
     "send|start|open|write|shoot|reply-to ~ a|an|new dm",
     "slide ~ dms",
+    "HOW_TO dm|pm|message ~ APPLICANT",
+    "side chat|conversation",
   ],
   strong: [
     "CONTACT SOMEONE & !STAFF",
@@ -42,6 +45,12 @@ export const directMessage: TopicKeywords = {
     "^ dm GM $",
     "tell|ask one|a|another PLAYER ~ secret|something",
     "PRIVATELY CHAT",
+    "^ new dm|pm $",
+    "my conversation|chat|messages|dms with & !PARTY",
+    "PRIVATELY & THEM",
+    "without ~ others|rest|group|party & PLAYER|GM & ask|tell|TALK",
+    "ask GM if|whether & !JOIN-GAME",
+    "got|received ~ message from & answer|reply|respond|read|where",
   ],
   fair: [
     "whisper|=pm",

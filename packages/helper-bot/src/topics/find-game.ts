@@ -1,6 +1,7 @@
 import type { TopicKeywords } from "./topic";
 
 export const findGame: TopicKeywords = {
+  isOftenBackground: true,
   concepts: {
     THAT_ONE: "the|that|this KIND|WEEKDAY GAME, APPLIED, joined",
     WANTED: `
@@ -22,7 +23,7 @@ export const findGame: TopicKeywords = {
     "LOOK_FOR ~ WANTED & !MY_GAME|my-next|my-SESSION|APPLICANT|found|OWN_LISTING",
     "find|need|want|seek|lf a|an|new GM & !be-a|become",
     "ANY ~ GAME|SYSTEM & KIND|DAY|TIME_OF_DAY|open|available|SEAT|recruiting|join|need-players & !MY_GAME|do-I-have|have-I",
-    "ANY ~~ SYSTEM|PLATFORM|TONE & !MY_GAME|OWN_LISTING",
+    "ANY ~~ SYSTEM|PLATFORM|TONE & !MY_GAME|OWN_LISTING|to-HOST",
     "need|want a|an|some|new [new|KIND|DAY|good] [KIND|DAY] GAME & !HOST|PUBLISH|CREATE|CHAT|JOIN|to-LEAVE",
     "WANT|where-can-i|where-to [to] play|try|learn|join|get-into ~ SYSTEM|TONE|DAY|PLATFORM|something",
     "GAME with|that-have|that-has|having ~ SEAT|room & !there-is|THAT_GAME",
@@ -43,7 +44,7 @@ export const findGame: TopicKeywords = {
     "nobody to play with",
     "what is on|happening|running|available|open|going DAY|$ & !my",
     "where ~ start playing",
-    "find|get|give|show me something|anything|one",
+    "=find|=get|=give|=show me something|anything|one",
     "what|which ~ can i join|play",
     "WANT [to] try|play|get-into ttrpg|rpg|tabletop|roleplay",
     "GAME|anyone ~ need|needs|want|wants|missing ~ healer|tank|CLASS|player|one-more & any|anyone|who",
@@ -59,7 +60,12 @@ export const findGame: TopicKeywords = {
     "what is good|new DAY",
     "what|which systems|games ~ people|run|here|played",
     "LOOK_FOR ~ specific|certain|particular system|GAME",
-    "need|want a|an new|different|another GAME & !HOST|PUBLISH|CREATE|CHAT|LEAVE",
+    "need|want a|an new|different|another GAME & !to-HOST|CHAT",
+    "who|anyone ~ got|has|have room|SEAT",
+    "^ something that|with|more|less & story|combat|roleplay|fighting|KIND",
+    "what else ~ there|available|on",
+    "anyone ~ starting|running|hosting something|anything",
+    "see|show ~ DAY|KIND ones",
   ],
   fair: [
     "filter",

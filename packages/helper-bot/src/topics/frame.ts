@@ -16,6 +16,7 @@ export const frame: TopicKeywords = {
     "CHANGE|REMOVE|get|my frame",
     "awarded|award|reward|gifted & avatar|pfp|my-PICTURE",
     "avatar|pfp|PICTURE ~ fancy|glow|glowing|shiny|decorated|sparkly|golden|framed|ornate",
+    "STAFF & gave|given|awarded & avatar|pfp|PICTURE",
   ],
   strong: [
     "=frame|frames",
@@ -26,6 +27,10 @@ export const frame: TopicKeywords = {
     "decorate|decorated|decorative|fancy|glowing ~ PICTURE",
     "BORDER & AROUND & theirs|mine|people|users",
     "WEAR|EARN ~ BORDER & !ring|crown|circle|skin|effect|stars|wings",
+    "border & PAY|free|exclusive|STAFF",
+    "my ring|halo|laurel|wreath & MISSING",
+    "ornamental|ornate|decorative ~ BORDER",
+    "things|thing|stuff AROUND their|peoples|his|her",
   ],
   fair: [
     "borders|cosmetics|flair",

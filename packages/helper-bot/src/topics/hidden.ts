@@ -10,9 +10,14 @@ export const hidden: TopicKeywords = {
       STAFF remove|delete|censor, removed|deleted|flagged|blocked|down by STAFF, concealed,
       redacted, obscured, STAFF ~ yanked|axed|killed|zapped|buried|pulled|removed|took|hid|deleted,
       masked, occulted, muted by STAFF, restricted, unlisted by, BE suppressed,
-      STAFF ~ suppressed|masked|concealed|censored|struck, nuked|axed|pulled|yanked|zapped by STAFF`,
+      STAFF ~ suppressed|masked|concealed|censored|struck, nuked|axed|pulled|yanked|zapped by STAFF,
+      hided, hidded, STAFF yeet|nuke|axe|bin|zap|wipe|kill, get|got hide,
+      STAFF yoinked|binned|nixed, withdrawn|removed from view|sight, BE hide`,
   },
-  naming: ["hidden & my|mine|LABEL & CONTENT|LABEL & !frame|BORDER|CHARACTER"],
+  naming: [
+    "hidden & my|mine|LABEL & CONTENT|LABEL & !frame|BORDER|CHARACTER",
+    "has|says|shows|with|marked ~ hidden & !frame|BORDER|CHARACTER",
+  ],
   decisive: [
     "HIDDEN_BY_MODS & my|mine|i|LABEL & CONTENT|LABEL & !frame|BORDER",
     "my ~ CONTENT BE|has-been removed|flagged|deleted|suppressed|blocked|pulled & !if|account|CHAT",
@@ -24,6 +29,8 @@ export const hidden: TopicKeywords = {
     "visible|shows|show|appears only|just to|for me",
     "only|just visible|shows|showing to|for me",
     "nobody else ~ see & !private|CHARACTER",
+    "STAFF ~~ put|bring ~ CONTENT back",
+    "i can see ~ my CONTENT|it & but & NOT",
   ],
   strong: [
     "HIDDEN_BY_MODS & CONTENT|why|mean|STAFF|i & !frame|BORDER",

@@ -1,11 +1,12 @@
 import type { TopicKeywords } from "./topic";
 
 export const manageListing: TopicKeywords = {
+  isOftenBackground: true,
   concepts: {
     CLOSE: `
       close, unpublish, unlist, delist, archive, end, cancel, shut down, pause, retire, take ~ down,
       take|pull ~ off, pull, deactivate, wrap up, call off, suspend, shut ~ down,
-      stop showing|advertising|listing, hide, clean ~ up`,
+      stop showing|advertising|listing, hide, clean ~ up, lock`,
     REOPEN: `
       reopen, relist, republish, open ~ back|again, reactivate, put ~ back up, put ~ back on`,
     RESCHEDULE: `
@@ -22,6 +23,7 @@ export const manageListing: TopicKeywords = {
     "stop|close|pause|no-more|not-want ~ applications|applicants|recruiting|recruitment|requests|signups|applying & !someone-from|THEM-from",
     "mark|set ~ as|to full|closed|filled|open|finished|complete",
     "RESCHEDULE & MY_GAME|OWN_LISTING|AS_GM & !timezone|daylight|clocks",
+    "withdraw|REMOVE|CLOSE my ad|advert|advertisement|notice",
   ],
   strong: [
     "CHANGE|REMOVE|CLOSE|REOPEN ~ OWN_LISTING|LISTING & !HIDDEN_BY_MODS",
@@ -66,6 +68,16 @@ export const manageListing: TopicKeywords = {
     "not|no-longer running|hosting ~ anymore|it",
     "edit|close|reopen|delete button & GAME",
     "CHANGE length|duration",
+    "done|finished|stop recruiting",
+    "LISTING ~ back & deleting|deleted|closed|closing & !HIDDEN_BY_MODS",
+    "restore|undelete|recover ~ LISTING & !HIDDEN_BY_MODS",
+    "posted|listed|put|set ~~ instead of & WEEKDAY|oclock|SYSTEM|PLATFORM",
+    "not need ~ LISTING",
+    "start|resume ~ taking|accepting applications|players again",
+    "my description|title|blurb & CHANGE|long|trim|WRONG|shorten & !profile",
+    "GAME ~ going|switching|moving|becoming ~ weekly|biweekly|monthly",
+    "i have room for ~ more|another",
+    "SESSION ~~ hours & CHANGE",
   ],
   fair: [
     "CHANGE ~ DETAIL",

@@ -8,7 +8,7 @@ export const nextSession: TopicKeywords = {
       how many days|hours|sleeps until|till|til|before|to`,
     PLAY: `
       play, meet, gather, game, start, begin, kick off, on, up, roll, roll dice, sit down, convene,
-      reconvene, get together, playing`,
+      reconvene, get together, playing, assemble, rolling`,
   },
   decisive: [
     "next|upcoming|coming SESSION & !LOOK_FOR-a|any|RESCHEDULE|CANNOT",
@@ -20,7 +20,7 @@ export const nextSession: TopicKeywords = {
     "are we on DAY|for|later|$",
   ],
   strong: [
-    "my|our schedule|calendar|agenda|sessions|timetable|lineup",
+    "my|our schedule|calendar|agenda|sessions|timetable|lineup & !CHANGE",
     "my|our ~ GAME|SESSION schedule|calendar|times|dates",
     "WHEN is|does|are|was|do|will|until ~ SESSION|game|campaign|oneshot|SYSTEM|party|group !CHAT",
     "how long until|till|til|before ~ PLAY|SESSION",
@@ -30,7 +30,7 @@ export const nextSession: TopicKeywords = {
     "is there ~ SESSION & DAY",
     "is|are ~ GAME|SESSION|SYSTEM ~ still|on|happening & DAY|still-on",
     "remind|forgot|forget|remember|know ~ WHEN & PLAY|SESSION",
-    "WHEN I play|meet|playing|meeting",
+    "WHEN I play|meet|playing|meeting & !CHANGE",
     "is ~ DAY ~ SESSION",
     "is it SESSION|SYSTEM-night",
     "WHEN is my|our next",
@@ -49,7 +49,7 @@ export const nextSession: TopicKeywords = {
     "on|off week",
     "which ~ GAME|one ~ first|next|sooner|soonest|comes-up & my|i-am-in",
     "WHEN ~ I ~ supposed|meant|due|expected",
-    "WHEN I PLAY $",
+    "WHEN I PLAY $ & !CHANGE",
     "^ is|was SYSTEM|game|SESSION DAY",
     "any of my ~ GAME|SESSION & DAY",
     "^ game|SESSION time|day|date $",
@@ -57,6 +57,10 @@ export const nextSession: TopicKeywords = {
     "my week|weekend ~ look",
     "^ I have|got a game|SESSION DAY",
     "WHEN ~ I need|have to be",
+    "WHEN ~ my|our ~ SESSION",
+    "SESSION ~ take place",
+    "WHEN ~~ my|our ~ PARTY ~ PLAY|next",
+    "WHEN we ~ next",
   ],
   fair: [
     "SESSION ~ DAY|time|date|schedule|start|soon|countdown",

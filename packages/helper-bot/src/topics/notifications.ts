@@ -9,7 +9,7 @@ export const notifications: TopicKeywords = {
     NOISE: `
       buzz, ding, beep, vibrate, vibration, chime, ping, sound, noise, ringing, blowing up,
       going off, lighting up, popup, banners, waking|wakes|woke me, blow|blows up, goes off,
-      lights up, pop up, pushes`,
+      lights up, pushes, disturbed by, pops up`,
   },
   naming: [
     "SWITCH_OFF|SWITCH_ON|TOO_MANY|NOT ~ notification",
@@ -35,7 +35,7 @@ export const notifications: TopicKeywords = {
     "I ~ be|get told|informed|warned|reminded when|if|about|before",
     "not know|see|notice|realize ~~ message & until|unless",
     "stop ~ bot|you ~ messaging|telling|sending",
-    "bot ~ stop|keeps ~ messaging|telling|sending",
+    "bot ~ stop|keeps ~ messaging|telling|sending & !account",
     "NOT ~ know|see|notice|realize|told|warned|hear ~~ MESSAGE & until|unless|when",
     "miss|missing ~ messages & keep|always|because",
     "NOT ~ get|receive ~ when ~~ MESSAGE|applies",
@@ -48,6 +48,12 @@ export const notifications: TopicKeywords = {
     "only ~ find-out|see|know|notice|learn ~~ messages ~ when|after|if|once",
     "nothing|anything|NOT & APP is closed",
     "reminder|reminders ~ before|for|about",
+    "be|get|keep-me informed|updated|told|warned ~ about|of ~ messages|applications",
+    "want it quiet",
+    "can|could|will|please you stop messaging|texting|sending|writing",
+    "turn ~ PARTY|dms|CHAT off",
+    "get ~ peace|quiet",
+    "not ~ disturbed|bothered|interrupted",
   ],
   fair: [
     "mute|unmute",

@@ -22,6 +22,7 @@ export const offline: TopicKeywords = {
     "NO_SIGNAL & MESSAGE|CHAT|APP|FEED|SEND|GAME|apply",
     "MESSAGE ~~ twice|duplicate|duplicated|double & !EMAIL",
     "says|shows|banner|am ~ offline",
+    "my MESSAGE ~ NOT ~ reach|leaving",
   ],
   strong: [
     "NO_SIGNAL",
@@ -48,7 +49,9 @@ export const offline: TopicKeywords = {
     "need|require|without|use ~ internet|wifi|data-connection",
     "MESSAGE ~ delayed|late|slow|lagging|lag",
     "nothing ~ load|loads|loading",
-    "my MESSAGE ~ NOT reach",
+    "need|have|must ~ be online|connected & !WHEN",
+    "cached",
+    "TAP|pressed|hit send & nothing|BROKEN|NOT",
   ],
   fair: [
     "cached|cache",

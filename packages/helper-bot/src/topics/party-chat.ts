@@ -13,7 +13,7 @@ export const partyChat: TopicKeywords = {
       everyone, whole|entire PARTY, party|group members,
       people|players|others|folks in|from MY_GAME, all|my companions|comrades|members,
       rest of us|them, all of us|them, the gang|crew, people i play with, my fellow PERSON,
-      entire|whole|all ~ players`,
+      entire|whole|all ~ players, whole|entire company`,
   },
   decisive: [
     "CHAT|GROUP_CHAT & readonly",
@@ -24,6 +24,8 @@ export const partyChat: TopicKeywords = {
     "no|not ~ CHAT & GAME|accepted & !ALERT|INTERNET|SEND|PRIVATELY",
     "none|nobody ~ can type|TALK|post & CHAT|us",
     "kicked|removed|former|ex|left ~~ still ~ see|read|access ~ CHAT",
+    "CLOSE|REMOVE|ends & shut|close|end|delete|lock|remove|affect|kill|keep|lose|happens-to ~ GROUP_CHAT|chat",
+    "take|bring me to ~ CHAT",
   ],
   strong: [
     "GROUP_CHAT",
@@ -56,6 +58,8 @@ export const partyChat: TopicKeywords = {
     "accepted|joined & NOT ~ group|party|CHAT",
     "who ~ read|see ~ we say|write|post",
     "announcement|update|MESSAGE to WHOLE_PARTY",
+    "who is|are in the PARTY",
+    "address WHOLE_PARTY",
   ],
   fair: [
     "CANNOT ~ type|write|post in ~ CHAT",

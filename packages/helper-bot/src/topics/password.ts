@@ -25,6 +25,10 @@ export const password: TopicKeywords = {
     "logged|signed|kicked|logging|signing|logs [me] out & !PARTY",
     "lost access ~ account",
     "reject|refuse|accept|take|recognize ~ my LOGIN",
+    "CHANGE ~ login",
+    "knows|has my|the LOGIN",
+    "someone|hacker ~~ in|into|using|accessed my account",
+    "asked|requested ~ reset & !CHARACTER|filter",
   ],
   fair: [
     "LOGIN",

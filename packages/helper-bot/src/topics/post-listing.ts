@@ -1,6 +1,7 @@
 import type { TopicKeywords } from "./topic";
 
 export const postListing: TopicKeywords = {
+  isOftenBackground: true,
   concepts: {
     RECRUIT: `
       recruit, lfp, lfm, find|need|want|get|gather|attract|seek|looking-for|look-for|lf ~ players,
@@ -19,12 +20,12 @@ export const postListing: TopicKeywords = {
   strong: [
     "=create|creating|=make|making|=start|starting|=set-up|setting-up|setup|=add|=build|=open|=form ~ GAME !CHAT & a|an|new|own|another & !OWN_LISTING|ACCOUNT",
     "=post|posting|=publish|publishing|advertise|=list|promote|put-up|announce ~ GAME|SYSTEM & !the-list|my-parties|to-my|in-my|in-our",
-    "=host|hosting|=run|running|gming|dming|organize a|an|my|own ~ GAME|SYSTEM|SESSION & !anyone|who",
-    "HOW_TO [to] =host|hosting|gming|dming|=post|=publish !a|an & !the-host|CHAT",
+    "=host|hosting|=run|running|gming|dming|organize a|an|my|own ~ GAME|SYSTEM|SESSION & !anyone|who|friend-is|is-running|is-hosting",
+    "HOW_TO [to] =host|hosting|gming|dming|=post|=publish !a|an & !the-host|CHAT|the-post|EMAIL",
     "HOW_TO [to] =gm $|for|here|on|something & !the-gm|my-gm",
     "WANT to dm $",
     "WANT to dm for|on|here|SYSTEM|something",
-    "RECRUIT & !anyone|who|any|fewer|respond|answer|reply|full",
+    "RECRUIT & !anyone|who|any|fewer|respond|answer|reply|full|done|stop",
     "new =listing|=post|=posting",
     "=create|=post|=make|=add|new listing|game|campaign $",
     "how many ~ GAME ~~ post|host|run|create|list",
@@ -50,6 +51,14 @@ export const postListing: TopicKeywords = {
     "looking|need|lf [for] COUNT more",
     "=put|=add|=get a|my GAME on|up here|APP",
     "running|run|host & for strangers",
+    "HOST|lead a|an ~ GAME & announce|PUBLISH|WANT & !anyone|who|is-running",
+    "get|put a|my GAME up",
+    "i should gm|dm|run",
+    "so|for people|players|others can|to find|apply|join|see it|$ & GAME & !OWN_LISTING|HIDDEN_BY_MODS",
+    "when|while posting|creating|listing",
+    "=host|=run|=post|=list a system",
+    "HOW_TO list|post something|one|mine",
+    "want people|players to ~ apply|find|join|see MY_GAME",
   ],
   fair: [
     "hosting",

@@ -15,7 +15,8 @@ export const profile: TopicKeywords = {
       edit|change|update|write about me`,
   },
   decisive: [
-    "CHANGE|REMOVE|upload|add|new|choose|pick|put|write|crop ~ NAME|BIO & !CHARACTER|LISTING|APPLICANT",
+    "CHANGE|REMOVE|upload|add|new|choose|pick|put|write|crop ~ NAME & !CHARACTER|LISTING|APPLICANT",
+    "CHANGE|REMOVE|add|new|put|write ~ BIO",
     "CHANGE|REMOVE|upload|add|choose|pick|put|crop|use [my|profile|new|different|my-profile] PICTURE & !CHARACTER|MY_CHARACTER|stats|BORDER|frame|LISTING",
     "CHANGE|personalize|fill-out|complete|improve|set-up|spruce-up [my] profile & !frame|BORDER",
     "rename myself|me|account",
@@ -40,6 +41,10 @@ export const profile: TopicKeywords = {
     "PICTURE of me|myself",
     "description|blurb|something|bit of|about me|myself",
     "PICTURE instead of",
+    "make my page|profile ~ look|better|nicer|stand",
+    "my [own] page & see|look|view|open",
+    "put|add|list|mention my experience",
+    "dumb|stupid|silly|joke|wrong|bad|embarrassing|cringe name",
   ],
   fair: [
     "my profile",

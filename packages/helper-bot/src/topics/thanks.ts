@@ -7,21 +7,21 @@ export const thanks: TopicKeywords = {
       fantastic, thumbsup, superb, splendid, neat, dope, sick, rad, grand, beautiful, yay, bet`,
     GRATITUDE: `
       thank, thanks, thx, thnx, thanx, thnks, thks, tnx, ty, tysm, tyvm, tyty, thankies, cheers, ta,
-      appreciate, grateful, obliged, gracias, merci, danke, arigato, kudos, lifesaver, life saver,
+      appreciate, obliged, gracias, merci, danke, arigato, kudos, lifesaver, life saver,
       you rock|rule, you are best|awesome|great|amazing|star|legend|gem|hero|goat,
       good|great|best bot, that|this|it helped|helps|worked|did-it|did-the-trick|fixed-it|solved-it,
       was|very|super|so helpful, big|great|huge help, nice one, well done, good|great job,
       bless you, saved me|my, much love, many thanks, mvp, ^ legend $, helpful $, you ~ helped,
       you are ~ helpful|kind, thanking, gratitude, indebted, props, obrigado, grazie, fanks, tks,
       thanku, thnk, thankful, kthx, kthxbye, kthxbai, kthanks, thanks a million|bunch|ton|heap|lot,
-      thanks heaps|loads, ily`,
+      thanks heaps|loads, ily, you are ~ goat, grateful !to|if`,
     FAREWELL: `
       bye, goodbye, byebye, cya, see you, goodnight, gn, farewell, ttyl, gtg, g2g, take care, adios,
       have good|great|nice|lovely one|day|night|evening|weekend, catch|talk ~ later, peace out,
       ciao, until next time, got to go|run $, signing off, cheerio, toodles,
       happy gaming|rolling|adventuring, so long $, night night, ^ later|peace|night $, good day $,
       be well, all the best, regards $, bid you, until then|later, gg, brb, ttfn, nighty, bb,
-      off to bed|play, i am off $, aight|ok|alright peace|later, peace $`,
+      off to bed|play, i am off $, aight|ok|alright peace|later, ^ peace $`,
     SETTLED: `
       got it $, gotcha, that is all|it|everything [i-needed|for-now|for-today] $,
       all good|set|sorted|done|clear, no more|other|further questions, nothing else|more $,
@@ -41,7 +41,10 @@ export const thanks: TopicKeywords = {
   decisive: [
     "GRATITUDE & now|worked|works|fixed|sorted|for|found|got|finally & !MORE_TO_ASK|HOW_TO|CANNOT",
   ],
-  strong: ["GRATITUDE|FAREWELL|SETTLED & !MORE_TO_ASK|CANNOT|remove-me|APPLICATION"],
+  strong: [
+    "GRATITUDE|FAREWELL|SETTLED & !MORE_TO_ASK|CANNOT|remove-me|APPLICATION",
+    "^ PRAISE $ & found|works|worked|sorted|done|fixed & !MORE_TO_ASK",
+  ],
   weak: ["GRATITUDE|FAREWELL", "^ [ok|alright|oh|ah] PRAISE [PRAISE|stuff] $ & !MORE_TO_ASK"],
   hints: `
     PRAISE, help|helped|helping, bot|friend|mate|buddy, done|sorted|solved|fixed|worked,

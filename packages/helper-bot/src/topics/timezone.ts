@@ -5,8 +5,9 @@ export const timezone: TopicKeywords = {
     TIMES: `
       time, hour, clock, schedule, oclock, timeslot, timing, horary, horario`,
     ZONE_NAME: `
-    utc, gmt, est, edt, pst, pdt, cst, cdt, mst, mdt, cet, cest, bst, aest, aedt, ist, jst, nzst,
-    eastern|pacific|central|mountain|european|uk|us|australian|standard time`,
+      utc, gmt, est, edt, pst, pdt, cst, cdt, mst, mdt, cet, cest, bst, aest, aedt, ist, jst, nzst,
+      eastern|pacific|central|mountain|european|uk|us|australian|standard time,
+      show|to|in|on|use eastern|pacific|central`,
     FAR_AWAY: `
       abroad, overseas, travel, traveling, travelling, vacation, holiday, europe, australia, uk,
       usa, america, asia, japan, germany, canada, india, brazil, france, zealand, england, london,
@@ -16,8 +17,8 @@ export const timezone: TopicKeywords = {
       sweden, norway, netherlands, mexico, argentina, philippines, singapore, korea, china, africa,
       hawaii, texas, chicago, seattle, toronto, paris, states, world, ocean, pond, hemisphere`,
     CLOCK_CHANGE: `
-    daylight saving|savings|time, dst, summer|winter time, summertime, spring forward,
-    clock ~ change|back|forward|shift, time change`,
+      daylight saving|savings|time, dst, summer|winter time, summertime, spring forward,
+      clock ~ change|back|forward|shift, time change, change ~ clocks`,
   },
   naming: ["daytag", "timezone & my|WRONG|CHANGE|which|what & !LOOK_FOR|any"],
   decisive: [
@@ -27,10 +28,13 @@ export const timezone: TopicKeywords = {
     "local|my|device|own|gm|gms|their|whose time & show|display|listed|in|or|convert|is & !have-time|first-time",
     "hour|hours off|ahead|behind|early|late|earlier|later|difference & !make|move|reschedule",
     "off by ~ hour|day",
+    "what|which|whose zone",
+    "why ~ my WEEKDAY ~~ WEEKDAY",
+    "SESSION|GAME|times ~ show|display ~ in ~ time",
   ],
   strong: [
     "TIMES ~ WRONG|different|shifted|differ & !OWN_LISTING",
-    "wrong|different|incorrect|weird|odd [start|session|game|local] TIMES|day|date",
+    "wrong|different|incorrect|weird|odd [start|session|game|local] TIMES|day|date & !OWN_LISTING",
     "two [different] times",
     "convert|conversion ~~ TIMES|automatically",
     "TIMES ~ convert|adjusted|localized",
@@ -61,6 +65,12 @@ export const timezone: TopicKeywords = {
     "TIMES & mine or theirs|his|hers|GM",
     "why ~ WEEKDAY ~~ WEEKDAY",
     "GM|i|we|players ~ in FAR_AWAY & see|show|time|when",
+    "oclock & always|usually|used-to|was & now|suddenly",
+    "what time ~~ think|thinks",
+    "TIMES ~~ not correspond|match|agree|line-up",
+    "plus|minus one|1 & day",
+    "wrong country|region|city",
+    "GM ~ says|said|swears|told|thinks & but & APP & at|oclock|time",
   ],
   fair: [
     "ZONE_NAME",

@@ -7,5 +7,7 @@ export type Strength = (typeof strengths)[number] | "hint";
 export type TopicKeywords = Partial<Record<(typeof strengths)[number], string[]>> & {
   /** Comma-separated words that prove nothing alone, but add up. */
   hints: string;
+  /** Set where the topic's words often only set the scene, so that it loses close calls. */
+  isOftenBackground?: true;
   concepts?: Record<string, string>;
 };

@@ -6,7 +6,9 @@ export const verify: TopicKeywords = {
     verify, verification, unverified, reverify, confirm, confirmation, unconfirmed, activate,
     activation, validate, validation, unactivated`,
   },
-  naming: ["verify|verification|unverified|reverify & EMAIL|account|LINK|i|my & !password"],
+  naming: [
+    "verify|verification|unverified|reverify & EMAIL|account|LINK|i|my & !password|i-verified|i-have-verified",
+  ],
   decisive: [
     "verify|verification|unverified|reverify",
     "VERIFICATION ~ EMAIL|LINK|account|address|code & !password|deletion|delete",
@@ -37,6 +39,10 @@ export const verify: TopicKeywords = {
     "confirm button",
     "button & =confirm & LINK|EMAIL",
     "LINK ~ already used|clicked|opened & !password|reset",
+    "EMAIL & CANNOT ~ post|apply|message & !password",
+    "need|have|must ~ confirm",
+    "skip ~ EMAIL",
+    "EMAIL ~ blocked|filtered|bounced",
   ],
   fair: [
     "confirmation|activation|unconfirmed|validation",
