@@ -91,7 +91,7 @@ describe("topics", () => {
 
   test("a close runner-up is the first choice", async () => {
     const { help } = await ask(await server.signUp(), "notifications and ads");
-    expect([help.topic, help.choices[0]].sort()).toEqual(["ads", "notifications"]);
+    expect(new Set([help.topic, help.choices[0]])).toEqual(new Set(["ads", "notifications"]));
   });
 
   test.for([

@@ -198,8 +198,8 @@ describe("privacy", () => {
     ["hidden", ({ listing }) => change(listings, listing, { hidden: true })],
     ["deleted", ({ gm, listing }) => gm.api.deleteListing(listing)],
     ["run by someone who is leaving", ({ gm }) => gm.api.requestDeletion()],
-  ])("no answer names a listing that is %s", async ([state, takeAway]) => {
-    const party = await server.formParty(1, { title: `Secret, ${state}` });
+  ])("no answer names a listing that is %s", async ([, takeAway]) => {
+    const party = await server.formParty(1, { title: "Secret Society" });
     await takeAway(party);
     const bot = await talk(party.players[0]);
     for (const topic of helpTopics) {

@@ -43,7 +43,3 @@ export function timeName(instant: Instant, zone: string, now: number): string {
   const isThisYear = wallTimeAt(instant, zone).year === wallTimeAt(now, zone).year;
   return formatInZone(instant, zone, say(isThisYear ? "pattern.time" : "pattern.timeWithYear"));
 }
-
-export function zoneLabel(zone: string): string {
-  return zone.replaceAll("_", " ");
-}

@@ -1,4 +1,4 @@
-import { isPlaying, nextSession, viewerZone } from "@tabletop/domain";
+import { isPlaying, nextSession, viewerZone, zoneLabel } from "@tabletop/domain";
 import { and, eq, gt, isNotNull, not, or, sql } from "drizzle-orm";
 
 import { preparedOnce } from "../../../database/queries";
@@ -7,7 +7,7 @@ import { isVisibleTo } from "../../listings/listing-cards";
 import type { TopicAnswer } from "../answer";
 import { asker, zoneFields } from "../asker";
 import { open } from "../buttons";
-import { bulleted, gameName, mostListed, say, timeName, zoneLabel } from "../words";
+import { bulleted, gameName, mostListed, say, timeName } from "../words";
 
 const isRunOrJoined = sql`${listings.id} = any(array(
   select run.id from listings run where run.gm_id = ${asker}

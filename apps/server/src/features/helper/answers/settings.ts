@@ -1,9 +1,9 @@
-import { viewerZone } from "@tabletop/domain";
+import { viewerZone, zoneLabel } from "@tabletop/domain";
 
 import type { TopicAnswer } from "../answer";
 import { askerSettings } from "../asker";
 import { open } from "../buttons";
-import { say, sentences, timeName, zoneLabel } from "../words";
+import { say, sentences, timeName } from "../words";
 
 export const timezone: TopicAnswer = async (context, { askerId }) => {
   const settings = await askerSettings(context, askerId);

@@ -93,7 +93,7 @@ describe("a search", () => {
 });
 
 describe("days are the asker's", () => {
-  // In Los Angeles, where the first instant of each case is 18:00 on Friday and noon on Sunday.
+  // Each title is the session's time in Los Angeles.
   const sessions = {
     "Friday 16:30": "2027-01-09T00:30:00Z",
     "Friday 23:59": "2027-01-09T07:59:00Z",
@@ -102,18 +102,20 @@ describe("days are the asker's", () => {
     "Monday 00:00": "2027-01-11T08:00:00Z",
   };
 
-  test.for([
-    ["2027-01-09T02:00Z", "tonight", "Friday 8 January", ["Friday 23:59"]],
-    ["2027-01-09T02:00Z", "today", "Friday 8 January", ["Friday 23:59", "Friday 16:30"]],
-    ["2027-01-09T02:00Z", "tomorrow", "Saturday 9 January", ["Saturday 00:00"]],
+  const [fridayEvening, sundayNoon] = ["2027-01-09T02:00Z", "2027-01-10T20:00Z"];
+
+  test.each([
+    [fridayEvening, "tonight", "Friday 8 January", ["Friday 23:59"]],
+    [fridayEvening, "today", "Friday 8 January", ["Friday 23:59", "Friday 16:30"]],
+    [fridayEvening, "tomorrow", "Saturday 9 January", ["Saturday 00:00"]],
     [
-      "2027-01-09T02:00Z",
+      fridayEvening,
       "this weekend",
       "Saturday 9 January and Sunday 10 January",
       ["Sunday 23:59", "Saturday 00:00"],
     ],
-    ["2027-01-10T20:00Z", "this weekend", "Sunday 10 January", ["Sunday 23:59"]],
-  ])("at %s in Los Angeles, %s is %s", async ([now, when, dates, titles]) => {
+    [sundayNoon, "this weekend", "Sunday 10 January", ["Sunday 23:59"]],
+  ])("at %s in Los Angeles, %s is %s", async (now, when, dates, titles) => {
     for (const [title, firstSessionAt] of Object.entries(sessions))
       await post(title, { firstSessionAt });
     const angeleno = await server.signUp({ timezone: "America/Los_Angeles" });
