@@ -15,6 +15,7 @@ import { goBack } from "@/lib/navigation";
 import { useFormAction } from "@/lib/use-action";
 
 import { CharacterCard } from "./character-card";
+import { awaitsFirstSync } from "./character-facts";
 import { CharacterFields } from "./character-fields";
 import { characterForm, valuesOf } from "./character-form-values";
 import { DeleteCharacterButton } from "./delete-character-button";
@@ -27,12 +28,16 @@ export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
   const [synced, setSynced] = useState<Character>();
   const character = synced ?? stored;
   const linked = character?.source === "linked";
+  const manual = linked ? undefined : character;
 
   const form = useForm({ resolver: zodResolver(characterForm), defaultValues: valuesOf(stored) });
-  const guard = useDiscardGuard(form.formState.isDirty && !linked);
+  const { isDirty } = form.formState;
+  // Typed details stay until a sheet has really taken their place.
+  const byHand = !linked || (isDirty && awaitsFirstSync(character));
+  const guard = useDiscardGuard(byHand && isDirty);
   const save = useFormAction(form, {
     mutationFn: (body) =>
-      character ? api.updateCharacter({ id: character.id, body }) : api.createCharacter({ body }),
+      manual ? api.updateCharacter({ id: manual.id, body }) : api.createCharacter({ body }),
     onSuccess: (saved) => {
       keepCharacter(saved);
       showToast(t("form.saved", { name: saved.name }));
@@ -45,14 +50,14 @@ export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
     goBack("/profile");
   }
 
-  const manualEntry = !linked && <CharacterFields control={form.control} />;
+  const fields = <CharacterFields control={form.control} />;
   return (
     <ScrollScreen
       title={t(character ? "editor.title" : "editor.newTitle")}
       backTo="/profile"
       actions={character && <DeleteCharacterButton character={character} onDeleted={leave} />}
       footer={
-        !linked && (
+        byHand && (
           <>
             <ErrorBanner error={save.error} />
             <Button label={t("form.save")} busy={save.busy} onPress={save.submit} />
@@ -60,8 +65,9 @@ export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
         )
       }
     >
-      {character && (manualEntry || <CharacterCard character={character} />)}
-      {!linked && <SectionHeading title={t(character ? "editor.orSync" : "editor.sync")} />}
+      {manual && fields}
+      {linked && <CharacterCard character={character} />}
+      {!linked && <SectionHeading title={t(manual ? "editor.orSync" : "editor.sync")} />}
       <SyncCard
         character={character}
         onSynced={(result) => {
@@ -69,10 +75,10 @@ export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
           keepCharacter(result);
         }}
       />
-      {!character && (
+      {byHand && !manual && (
         <>
           <SectionHeading title={t("editor.orManual")} />
-          {manualEntry}
+          {fields}
         </>
       )}
       {guard.sheet}

@@ -1,4 +1,4 @@
-import { ApiError, limits } from "@tabletop/domain";
+import { ApiError, limits, wording } from "@tabletop/domain";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { i18n } from "@/lib/i18n";
@@ -20,7 +20,7 @@ async function readChosenPicture(): Promise<Blob | null> {
 /** A picture from the device's library, or null when the user backs out. */
 export async function choosePicture(): Promise<Blob | null> {
   const picture = await readChosenPicture().catch(() => {
-    throw new ApiError("invalid", { message: i18n.t("profile:picture.unreadable") });
+    throw new ApiError("invalid", { message: wording("problem", "notAPicture") });
   });
   if (picture && picture.size > limits.imageBytes) {
     const message = i18n.t("profile:picture.tooLarge", { megabytes: limits.imageBytes / 2 ** 20 });

@@ -83,7 +83,7 @@ function SafetyActions({ profile: { id, displayName, blockedByMe } }: Props): Re
         <Button
           variant="secondary"
           icon="prohibit"
-          label={t(blockedByMe ? "block.undo" : "block.confirm")}
+          label={t(blockedByMe ? "block.undo" : "block.open")}
           busy={blockedByMe && block.busy}
           onPress={() => (blockedByMe ? block.run(false) : setSheet("block"))}
           style={styles.half}
@@ -96,7 +96,7 @@ function SafetyActions({ profile: { id, displayName, blockedByMe } }: Props): Re
         danger
         title={t("block.title", { name: displayName })}
         message={t("block.message")}
-        confirmLabel={t("block.confirm")}
+        confirmLabel={t("block.confirm", { name: displayName })}
         busy={block.busy}
         error={block.error}
         onConfirm={() => block.run(true)}

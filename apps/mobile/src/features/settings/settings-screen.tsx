@@ -10,6 +10,7 @@ import { ScrollScreen } from "@/components/screen";
 import { SectionHeading } from "@/components/section-heading";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
+import { spacing } from "@/constants/theme";
 import { logOut } from "@/lib/api";
 import { useCurrentUser, useViewerZone } from "@/lib/current-user";
 
@@ -57,7 +58,9 @@ function Group({ title, note, children }: GroupProps): ReactNode {
   return (
     <Column gap="sm">
       <SectionHeading title={title} />
-      <Card flush>{children}</Card>
+      <Card flush style={{ paddingVertical: spacing.xs }}>
+        {children}
+      </Card>
       {note ? (
         <Text variant="small" color="secondary">
           {note}

@@ -9,11 +9,12 @@ function choiceFor(zone: string): ZoneChoice {
   return { zone, city, region: region.join(", ") };
 }
 
-/** 0 is the best match; -1 is none. */
+/** 0 is the best match; -1 is none. A zone that has other names is a well-known one. */
 function rank({ zone, city }: ZoneChoice, otherNames: string, typed: string): number {
   const names = [city, ...otherNames.split(",")].map(comparisonKey);
   return [
     names.includes(typed),
+    otherNames !== "" && comparisonKey(city).startsWith(typed),
     names.some((name) => name.startsWith(typed)),
     comparisonKey(zone).includes(typed),
   ].indexOf(true);
