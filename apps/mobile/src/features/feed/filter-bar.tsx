@@ -15,7 +15,7 @@ import { weekdayName } from "./filter-facts";
 import { changeFilters, clearFilters, useFilters } from "./use-filters";
 import { WeekdaySheet } from "./weekday-sheet";
 
-const PICKERS = ["system", "weekday", "platform", "tone"] as const;
+const PICKERS = ["system", "weekday", "tone", "platform"] as const;
 
 /** The chips keep their places and names; the line under them says what is chosen. */
 export function FilterBar(): ReactNode {
@@ -26,42 +26,36 @@ export function FilterBar(): ReactNode {
   const chosen = [
     filters.system,
     filters.weekday?.map((day) => weekdayName(day, "short")).join(", "),
-    filters.openOnly && t("filter.openOnly"),
-    filters.platform,
     filters.tone,
+    filters.platform,
+    filters.openOnly && t("filter.openOnly"),
   ].filter(Boolean);
 
-  const [system, weekday, platform, tone] = PICKERS.map((name) => (
-    <SelectableChip
-      key={name}
-      role="button"
-      icon="caretDown"
-      label={name === "weekday" ? t("filter.weekday") : t(`listings:catalogue.${name}`)}
-      selected={filters[name] !== undefined}
-      onPress={() => setOpen(name)}
-    />
-  ));
-
   return (
-    <View role="search" aria-label={t("filter.name")} style={styles.bar}>
+    <View role="group" aria-label={t("filter.name")} style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        {system}
-        {weekday}
+        {PICKERS.map((name) => (
+          <SelectableChip
+            key={name}
+            role="button"
+            label={name === "weekday" ? t("filter.weekday") : t(`listings:catalogue.${name}`)}
+            selected={filters[name] !== undefined}
+            onPress={() => setOpen(name)}
+          />
+        ))}
         <SelectableChip
           label={t("filter.openOnly")}
           selected={filters.openOnly === true}
           onPress={() => changeFilters({ openOnly: !filters.openOnly })}
         />
-        {platform}
-        {tone}
       </ScrollView>
       {Object.keys(filters).length > 0 && (
         <Row gap="xs" style={styles.active}>
-          <Row wrap grow style={styles.chosen}>
+          <Row wrap grow style={{ rowGap: 0 }}>
             {chosen.length > 0 && (
               <Text variant="smallStrong" numberOfLines={2} style={styles.summary}>
                 {chosen.join(" · ")}
@@ -89,10 +83,8 @@ function PeriodChip({ from, to }: Pick<FeedFilters, "from" | "to">): ReactNode {
   const zone = useViewerZone();
   if (!from && !to) return null;
   const [start, end] = [from, to].map((bound) => bound && formatInZone(bound, zone, "d MMM HH:mm"));
-  const period = t(start && end ? "period.between" : start ? "period.from" : "period.until", {
-    start,
-    end,
-  });
+  const oneSided = start ? "period.from" : "period.until";
+  const period = t(start && end ? "period.between" : oneSided, { start, end });
   return (
     <SelectableChip
       role="button"
@@ -107,8 +99,7 @@ function PeriodChip({ from, to }: Pick<FeedFilters, "from" | "to">): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  chips: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   active: { paddingLeft: spacing.lg },
-  chosen: { rowGap: 0 },
   summary: { flexShrink: 1 },
 });

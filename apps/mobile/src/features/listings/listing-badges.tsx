@@ -1,13 +1,12 @@
 import { type ApplicationStatus, type Listing, openSeats } from "@tabletop/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/badge";
 import { Chip } from "@/components/chip";
 import type { IconName } from "@/components/icon";
 import { Row } from "@/components/stack";
-import { spacing, type Tone } from "@/constants/theme";
+import type { Tone } from "@/constants/theme";
 
 const APPLICATION_LOOKS: Record<ApplicationStatus, { tone: Tone; icon?: IconName }> = {
   pending: { tone: "warning", icon: "clock" },
@@ -35,7 +34,7 @@ export function StateBadge({ listing }: Props): ReactNode {
 
 export function SystemAndState({ listing }: Props): ReactNode {
   return (
-    <Row wrap justify="space-between" style={styles.wrapped}>
+    <Row wrap gap="xs" justify="space-between">
       <Badge label={listing.system} tone="accent" />
       <StateBadge listing={listing} />
     </Row>
@@ -52,5 +51,3 @@ export function ToneChips({ listing }: Props): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ wrapped: { rowGap: spacing.xs } });

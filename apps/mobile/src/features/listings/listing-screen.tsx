@@ -67,8 +67,7 @@ function Detail({ listing }: { listing: ListingDetail }): ReactNode {
 
       <Card>
         <Row>
-          <PersonLink user={listing.gm} note={t("card.gm")} />
-          <Icon name="caretRight" size="sm" />
+          <PersonLink user={listing.gm} note={t("card.gm")} caret />
         </Row>
         <Fact icon="monitor" text={listing.platform} />
         <Fact

@@ -1,7 +1,6 @@
 import { dayShift, type Instant, isPlaying, type Listing } from "@tabletop/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Badge } from "@/components/badge";
 import { Row } from "@/components/stack";
@@ -28,7 +27,7 @@ export function SessionTime({ listing, start }: Props): ReactNode {
 
   const shift = dayShift(session, listing.gmTimezone, zone);
   return (
-    <Row wrap style={styles.line}>
+    <Row wrap style={{ flexShrink: 1, rowGap: spacing.xxs }}>
       <Text variant="bodyStrong">{weekdayAndTime(session, zone)}</Text>
       {shift !== 0 && (
         <Text variant="smallStrong" color="warning">
@@ -44,5 +43,3 @@ export function SessionTime({ listing, start }: Props): ReactNode {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ line: { flexShrink: 1, rowGap: spacing.xxs } });

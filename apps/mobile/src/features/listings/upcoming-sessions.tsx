@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { SectionHeading } from "@/components/section-heading";
-import { Column } from "@/components/stack";
+import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useViewerZone } from "@/lib/current-user";
 import { useNow } from "@/lib/use-now";
@@ -25,14 +25,25 @@ export function UpcomingSessions({ listing }: { listing: ListingDetail }): React
 
   return (
     <Column gap="sm">
-      <Column gap="xxs">
-        <SectionHeading title={t("detail.sessions")} />
-        <Text variant="small" color="secondary">
-          {sessions.length > 0
-            ? t("detail.sessionsZone", { zone: zoneLabel(zone) })
-            : t("time.over")}
-        </Text>
-      </Column>
+      <Row>
+        <Column gap="xxs" grow>
+          <SectionHeading title={t("detail.sessions")} />
+          <Text variant="small" color="secondary">
+            {sessions.length > 0
+              ? t("detail.sessionsZone", { zone: zoneLabel(zone) })
+              : t("time.over")}
+          </Text>
+        </Column>
+        {sessions.length > SHOWN_AT_FIRST && (
+          <Button
+            variant="ghost"
+            label={t(all ? "detail.fewerSessions" : "detail.moreSessions", {
+              count: sessions.length,
+            })}
+            onPress={() => setAll(!all)}
+          />
+        )}
+      </Row>
       {sessions.length > 0 && (
         <Card role="list" aria-label={t("detail.sessions")}>
           {sessions.slice(0, all ? undefined : SHOWN_AT_FIRST).map((start) => (
@@ -47,15 +58,6 @@ export function UpcomingSessions({ listing }: { listing: ListingDetail }): React
             </Column>
           ))}
         </Card>
-      )}
-      {sessions.length > SHOWN_AT_FIRST && (
-        <Button
-          variant="ghost"
-          label={t(all ? "detail.fewerSessions" : "detail.moreSessions", {
-            count: sessions.length,
-          })}
-          onPress={() => setAll(!all)}
-        />
       )}
     </Column>
   );

@@ -20,7 +20,7 @@ export function ClockInput({ mode, label, value, invalid, onChange }: ClockInput
 
 const box: CSSProperties = {
   ...typography.input,
-  fontFamily: "system-ui, sans-serif",
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   boxSizing: "border-box",
   width: "100%",
   minHeight: sizes.field,
