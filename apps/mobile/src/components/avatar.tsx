@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { avatarColors, radii, sizes } from "@/constants/theme";
 import { serverUrl } from "@/lib/server-url";
 
+import { Icon } from "./icon";
 import { Text } from "./text";
 
 /** The share of a frame's side that its transparent centre takes. */
@@ -14,7 +15,7 @@ const FRAME_OPENING = 0.76;
 const INITIAL_SCALE = 0.42;
 
 type Props = {
-  user: Pick<PublicUser, "id" | "displayName" | "avatarUrl" | "frame">;
+  user: Pick<PublicUser, "id" | "displayName" | "avatarUrl" | "frame" | "role">;
   size?: keyof typeof sizes.avatar;
 };
 
@@ -42,15 +43,19 @@ export function Avatar({ user, size = "md" }: Props): ReactNode {
           { width: face, height: face, backgroundColor: colorFor(user.id) },
         ]}
       >
-        <Text
-          variant="heading"
-          color="onAvatar"
-          allowFontScaling={false}
-          selectable={false}
-          style={{ fontSize: face * INITIAL_SCALE, lineHeight: face }}
-        >
-          {Array.from(name)[0]?.toUpperCase()}
-        </Text>
+        {user.role === "bot" ? (
+          <Icon name="robot" size={size === "xs" ? "sm" : "lg"} color="onAvatar" weight="fill" />
+        ) : (
+          <Text
+            variant="heading"
+            color="onAvatar"
+            allowFontScaling={false}
+            selectable={false}
+            style={{ fontSize: face * INITIAL_SCALE, lineHeight: face }}
+          >
+            {Array.from(name)[0]?.toUpperCase()}
+          </Text>
+        )}
         {avatarUrl ? <Layer path={avatarUrl} /> : null}
       </View>
       {frame && <Layer path={frame.imageUrl} />}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/icon";
-import { colors, sizes, typography } from "@/constants/theme";
+import { colors, sizes, spacing, typography } from "@/constants/theme";
 
 const MAX_BADGE = 99;
 
@@ -42,6 +42,8 @@ export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNod
           color: colors.onFill,
           fontSize: typography.caption.fontSize,
           fontWeight: "700",
+          // Three characters are wider than the icon that the badge hangs on.
+          ...(unreadCount > MAX_BADGE && { minWidth: spacing.xxl, end: -spacing.lg }),
         },
         tabBarStyle: { height: sizes.row + insets.bottom },
       }}
