@@ -43,12 +43,13 @@ export function ChatTitle({ conversation }: { conversation: Conversation }): Rea
   return (
     <>
       <Touchable
-        aria-label={t(partner ? "header.openProfile" : "header.openParty", { title })}
         onPress={() => (partner ? router.push(`/users/${partner.id}`) : setShowsParty(true))}
         style={styles.title}
       >
         {content}
-        <Icon name={partner ? "caretRight" : "users"} />
+        <View role="img" aria-label={t(partner ? "message.profile" : "header.openParty")}>
+          <Icon name={partner ? "caretRight" : "users"} />
+        </View>
       </Touchable>
       {showsParty && <PartySheet party={conversation} onClose={() => setShowsParty(false)} />}
     </>

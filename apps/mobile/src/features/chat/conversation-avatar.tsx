@@ -18,7 +18,13 @@ type Props = { conversation: Conversation; size: keyof typeof sizes.avatar };
 /** People are round and parties are square. */
 export function ConversationAvatar({ conversation, size }: Props): ReactNode {
   const partner = usePartner(conversation);
-  if (partner) return <Avatar user={partner} size={size} />;
+  // The title beside it says the same.
+  if (partner)
+    return (
+      <View aria-hidden>
+        <Avatar user={partner} size={size} />
+      </View>
+    );
   const side = sizes.avatar[size];
   return (
     <View style={[styles.party, { width: side, height: side }]}>

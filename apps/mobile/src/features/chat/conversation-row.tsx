@@ -51,18 +51,9 @@ export function ConversationRow({ conversation, now }: Props): ReactNode {
   const preview = toOneLine(text);
   const time = rowTimeLabel(lastMessage?.createdAt ?? createdAt, now, useViewerZone());
   const unread = unreadCount > 0;
-  const spoken = [
-    title,
-    pinned && t("inbox.pinned"),
-    unread && t("inbox.unread", { count: unreadCount }),
-    flag?.label,
-    preview,
-    time,
-  ];
 
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(", ")}
       onPress={() => router.navigate(`/chat/${id}`)}
       style={[styles.row, pinned && styles.pinned]}
     >
@@ -93,9 +84,17 @@ export function ConversationRow({ conversation, now }: Props): ReactNode {
           >
             {preview}
           </Text>
-          {pinned && <Icon name="pushPin" size="sm" weight="fill" />}
+          {pinned && (
+            <View role="img" aria-label={t("inbox.pinned")}>
+              <Icon name="pushPin" size="sm" weight="fill" />
+            </View>
+          )}
           {unread && (
-            <View style={styles.count}>
+            <View
+              role="img"
+              aria-label={t("inbox.unread", { count: unreadCount })}
+              style={styles.count}
+            >
               <Text variant="caption" color="onFill" align="center" style={styles.digits}>
                 {unreadCount > MAX_BADGE ? t("inbox.many", { max: MAX_BADGE }) : unreadCount}
               </Text>

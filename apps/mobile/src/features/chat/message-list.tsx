@@ -60,7 +60,7 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
           <MessageRow
             line={item}
             previous={lines[index - 1] ?? above}
-            isFirstUnread={item === firstUnread}
+            isFirstUnread={item === firstUnread && firstUnread.seq > 1}
             today={today}
             kind={kind}
             gmId={gmId}

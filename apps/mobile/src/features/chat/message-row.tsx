@@ -28,7 +28,6 @@ type Props = Pick<Conversation, "kind" | "gmId" | "members"> & {
 
 export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   const { line, previous, today, isFirstUnread, kind, gmId, members, onOptions } = props;
-  const { t } = useTranslation("chat");
   const zone = useViewerZone();
   const send = useSend(line.conversationId);
   const isMine = line.sender.id === useCurrentUser().id;
@@ -40,9 +39,13 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   const canReport = message && !isMine && sender.role !== "bot";
 
   return (
-    <View testID="message-row">
-      {isNewDay && <Divider label={dayLabel(line.createdAt, today, zone)} />}
-      {isFirstUnread && <Divider label={t("list.unreadFrom")} urgent />}
+    <View>
+      {(isNewDay || isFirstUnread) && (
+        <Divider
+          day={isNewDay ? dayLabel(line.createdAt, today, zone) : null}
+          isUnread={isFirstUnread}
+        />
+      )}
       <MessageOptions
         name={sender.displayName}
         onOpen={canReport ? () => onOptions({ ...message, sender }) : undefined}
@@ -54,7 +57,7 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
           isMine={isMine}
           isGm={sender.id === gmId}
           isPending={!message}
-          startsRun={isNewDay || isFirstUnread || !continuesRun(line, previous)}
+          startsRun={isNewDay || isFirstUnread || !!message?.help || !continuesRun(line, previous)}
           note={isStored(line) ? line.hidden && <HiddenNote /> : <DeliveryNote unsent={line} />}
           attachments={message?.help && <HelpAttachments help={message.help} onAsk={send} />}
         />
@@ -63,14 +66,22 @@ export const MessageRow = memo(function MessageRow(props: Props): ReactNode {
   );
 });
 
-function Divider({ label, urgent = false }: { label: string; urgent?: boolean }): ReactNode {
-  const rule = <View style={[styles.rule, urgent && styles.urgent]} />;
+function Divider({ day, isUnread }: { day: string | null; isUnread: boolean }): ReactNode {
+  const { t } = useTranslation("chat");
+  const rule = <View style={[styles.rule, isUnread && styles.urgent]} />;
   return (
-    <Row style={styles.divider}>
+    <Row role="heading" aria-level={2} style={styles.divider}>
       {rule}
-      <Text role="heading" aria-level={2} variant="caption" color={urgent ? "danger" : "secondary"}>
-        {label}
-      </Text>
+      {day && (
+        <Text variant="caption" color="secondary">
+          {day}
+        </Text>
+      )}
+      {isUnread && (
+        <Text variant="caption" color="danger">
+          {t("list.unreadFrom")}
+        </Text>
+      )}
       {rule}
     </Row>
   );

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   // Under the bubble, clear of the bot's picture. Cards need the whole width.
   indented: { marginLeft: sizes.avatar.xs + spacing.sm },
   // A chip's touch target already spaces the lines.
-  choices: { rowGap: 0 },
+  choices: { gap: 0, columnGap: spacing.sm },
   wholeLine: { width: "100%" },
   button: { maxWidth: "100%" },
 });

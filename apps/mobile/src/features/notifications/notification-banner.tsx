@@ -41,7 +41,7 @@ export function NotificationBanner({ gateway }: { gateway: PushGateway }): React
   useSocketEvent("message:hidden", ({ conversationId }) => {
     if (conversationId === latest?.conversationId) setLatest(null);
   });
-  useAnnouncement(shown ? t("open", shown) : undefined);
+  useAnnouncement(shown ? t("announcement", shown) : undefined);
 
   if (!shown) return null;
   return (
@@ -49,7 +49,6 @@ export function NotificationBanner({ gateway }: { gateway: PushGateway }): React
     <View style={[styles.stage, { top: insets.top + sizes.header + spacing.sm }]}>
       <Row role="status" aria-live="polite" gap="xxs" style={styles.banner}>
         <Touchable
-          aria-label={t("open", shown)}
           onPress={() => router.push(`/chat/${shown.conversationId}`)}
           style={styles.message}
         >
