@@ -20,3 +20,7 @@ jest.mock("expo-crypto", () => ({
 jest.mock("expo-localization", () => ({
   getCalendars: jest.fn(() => [{ timeZone: "Europe/Berlin" }]),
 }));
+// Android's date and time dialogs are native modules, which the package looks up on import.
+for (const dialog of ["DatePicker", "TimePicker", "MaterialDatePicker", "MaterialTimePicker"]) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
+}
