@@ -3,9 +3,9 @@ export function textLength(text: string): number {
   return Array.from(text).length;
 }
 
-/** True for text with nothing to see: spaces, zero-width characters, fillers. */
+/** True for text with nothing to see: spaces, control and zero-width characters, fillers. */
 export function isBlank(text: string): boolean {
-  return /^[\s\p{Default_Ignorable_Code_Point}\u2800]*$/u.test(text);
+  return /^[\s\p{Control}\p{Default_Ignorable_Code_Point}\u2800]*$/u.test(text);
 }
 
 /** PostgreSQL stores neither NUL nor half of a surrogate pair. */
