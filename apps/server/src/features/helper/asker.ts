@@ -16,6 +16,16 @@ export function titleSeenBy(userId: SQLWrapper): SQL<string | null> {
   return subquery(sql`case when ${isVisibleTo(userId)} then ${listings.title} end`);
 }
 
+/** What `currentNextSession` needs of a listing. */
+export const scheduleFields = {
+  firstSessionAt: listings.firstSessionAt,
+  gmTimezone: listings.gmTimezone,
+  recurrence: listings.recurrence,
+  durationMin: listings.durationMin,
+  nextSessionAt: listings.nextSessionAt,
+  nextSessionEndsAt: listings.nextSessionEndsAt,
+};
+
 export const zoneFields = { timezone: users.timezone, timezoneOverride: users.timezoneOverride };
 
 const { id, notifyMessages, notifyApplications } = users;

@@ -1,10 +1,11 @@
-import { dayNumber, nextSession, viewerZone } from "@tabletop/domain";
+import { dayNumber, viewerZone } from "@tabletop/domain";
 import { and, eq } from "drizzle-orm";
 
 import type { Context, Happening } from "../../context";
 import { applications, conversations, listings, users } from "../../database/schema";
+import { currentNextSession } from "../listings/listing-cards";
 import type { Answer } from "./answer";
-import { titleSeenBy, zoneFields } from "./asker";
+import { scheduleFields, titleSeenBy, zoneFields } from "./asker";
 import { open } from "./buttons";
 import { gameName, say, sentences, timeName } from "./words";
 
@@ -22,11 +23,10 @@ export async function noticeOf(
   tx: Context,
   { kind, applicationId }: ApplicationNews,
 ): Promise<Notice | null> {
-  const { id, firstSessionAt, gmTimezone, recurrence, durationMin } = listings;
   const [row] = await tx.db
     .select({
       reader: { id: users.id, ...zoneFields },
-      listing: { id, firstSessionAt, gmTimezone, recurrence, durationMin },
+      listing: { id: listings.id, ...scheduleFields },
       title: titleSeenBy(users.id),
       playerId: applications.playerId,
       partyId: conversations.id,
@@ -55,7 +55,7 @@ export async function noticeOf(
     const buttons = [open("myApplications")];
     return { ...decision, answer: { body: news, buttons, choices: ["find-game"] } };
   }
-  const start = title ? nextSession(listing, now) : null;
+  const start = title ? currentNextSession(tx, listing) : null;
   const when = start ? [say("notice.nextSession", { time: timeName(start, zone, now) })] : [];
   const buttons = [open("partyChat", partyId)];
   return { ...decision, answer: { body: sentences(news, ...when), buttons } };

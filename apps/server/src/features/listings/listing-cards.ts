@@ -1,4 +1,4 @@
-import { listingStatus, nextSession, toIso, type Listing } from "@tabletop/domain";
+import { listingStatus, nextSession, toIso, type Listing, type Schedule } from "@tabletop/domain";
 import {
   and,
   desc,
@@ -30,7 +30,10 @@ export function isVisibleTo(viewerId: SQLWrapper | string): SQL | undefined {
 }
 
 /** The stored next session, unless it has ended since it was last moved on. */
-function currentNextSession(context: Context, row: ListingRow): string | null {
+export function currentNextSession(
+  context: Context,
+  row: Schedule & Pick<ListingRow, "nextSessionAt" | "nextSessionEndsAt">,
+): string | null {
   if (row.nextSessionEndsAt === null || row.nextSessionEndsAt > nowIso(context))
     return row.nextSessionAt;
   const start = nextSession(row, context.now());

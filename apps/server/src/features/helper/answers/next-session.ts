@@ -1,11 +1,11 @@
-import { isPlaying, nextSession, viewerZone, zoneLabel } from "@tabletop/domain";
+import { isPlaying, toMillis, viewerZone, zoneLabel } from "@tabletop/domain";
 import { and, eq, gt, isNotNull, not, or, sql } from "drizzle-orm";
 
 import { preparedOnce } from "../../../database/queries";
 import { listings, users } from "../../../database/schema";
-import { isVisibleTo } from "../../listings/listing-cards";
+import { currentNextSession, isVisibleTo } from "../../listings/listing-cards";
 import type { TopicAnswer } from "../answer";
-import { asker, zoneFields } from "../asker";
+import { asker, scheduleFields, zoneFields } from "../asker";
 import { open } from "../buttons";
 import { bulleted, gameName, mostListed, say, timeName } from "../words";
 
@@ -17,23 +17,22 @@ const isRunOrJoined = sql`${listings.id} = any(array(
 /** A closed game goes on for as long as it has players. */
 const isStillPlayed = or(not(listings.closed), gt(listings.seatsFilled, 0));
 
-const ownGames = preparedOnce((db) => {
-  const { id, title, firstSessionAt, gmTimezone, recurrence, durationMin } = listings;
-  return db
-    .select({ id, title, firstSessionAt, gmTimezone, recurrence, durationMin, ...zoneFields })
+const ownGames = preparedOnce((db) =>
+  db
+    .select({ id: listings.id, title: listings.title, ...scheduleFields, ...zoneFields })
     .from(listings)
     .innerJoin(users, eq(users.id, asker))
     .where(and(isRunOrJoined, isStillPlayed, isNotNull(listings.nextSessionAt), isVisibleTo(asker)))
     .orderBy(listings.position)
-    .prepare("helper_games");
-});
+    .prepare("helper_games"),
+);
 
 export const nextSessions: TopicAnswer = async (context, { askerId }) => {
   const now = context.now();
   const sessions = (await ownGames(context.db).execute({ askerId }))
     .flatMap((game) => {
-      const start = nextSession(game, now);
-      return start === null ? [] : [{ ...game, start }];
+      const start = currentNextSession(context, game);
+      return start === null ? [] : [{ ...game, start: toMillis(start) }];
     })
     .sort((one, other) => one.start - other.start);
   const [soonest] = sessions;

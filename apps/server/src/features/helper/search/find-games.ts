@@ -1,15 +1,12 @@
-import { limits, viewerZone, type FeedFilters, type Listing } from "@tabletop/domain";
+import { limits, viewerZone, type FeedFilters } from "@tabletop/domain";
 import type { GameSearch } from "@tabletop/helper-bot";
-import { sql, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../../context";
-import { listings } from "../../../database/schema";
-import { searchListings } from "../../listings/feed";
-import { isBlocked } from "../../users/blocks";
 import type { Answer } from "../answer";
 import { askerSettings, type AskerSettings } from "../asker";
 import { open, seeAll } from "../buttons";
 import { say, sentences } from "../words";
+import { gamesFor } from "./open-games";
 import { periodBounds } from "./periods";
 import { searchName, searchQuestion, weekdayName, withDates } from "./search-words";
 
@@ -23,21 +20,6 @@ function toFilters(
 ): FeedFilters {
   const bounds = period && periodBounds(period, zone, now);
   return { ...named, weekday: weekdays, ...bounds, openOnly: true };
-}
-
-function isNewTo(askerId: string): SQL {
-  return sql`${listings.gmId} <> ${askerId}
-    and not exists (select from applications mine where mine.player_id = ${askerId} and mine.listing_id = ${listings.id})
-    and not ${isBlocked(askerId, listings.gmId)}`;
-}
-
-function gamesFor(
-  context: Context,
-  asker: AskerSettings,
-  filters: FeedFilters,
-  limit: number,
-): Promise<Listing[]> {
-  return searchListings(context, asker, filters, { limit, where: isNewTo(asker.id) });
 }
 
 /** Offers the search with one filter dropped: the first such search that has games, if any does. */

@@ -72,6 +72,19 @@ describe("a search", () => {
     expect(cardTitles(await bot.ask("any 5e games?"))).toEqual(["Has Room"]);
   });
 
+  test("looks past many of the asker's own games, also when others ask the same at once", async () => {
+    await post("Buried Deep");
+    for (let n = 1; n <= 7; n++) await player.post({ title: `Own game ${n}` });
+    const bots = [bot, await talk(gm)];
+
+    const replies = await Promise.all(bots.map((each) => each.ask("any 5e games?")));
+
+    expect(replies.map(cardTitles)).toEqual([
+      ["Buried Deep"],
+      ["Own game 7", "Own game 6", "Own game 5"],
+    ]);
+  });
+
   test("reads its cards fresh, so hidden and deleted listings leave no trace", async () => {
     const [kept, hidden, deleted] = [
       await post("Kept On"),
@@ -127,6 +140,13 @@ describe("days are the asker's", () => {
     expect(cardTitles(reply)).toEqual(titles);
     expect(await feedBehind(reply, angeleno)).toEqual(reply.help.listings);
   });
+});
+
+test("people in different zones who ask for one weekday at once each get their own", async () => {
+  await post("Friday in New York", { firstSessionAt: "2027-01-09T00:00:00Z" });
+  const bots = [bot, await talk(await server.signUp({ timezone: "America/New_York" }))];
+  const replies = await Promise.all(bots.map((each) => each.ask("any games on friday?")));
+  expect(replies.map(cardTitles)).toEqual([[], ["Friday in New York"]]);
 });
 
 describe("with no match", () => {

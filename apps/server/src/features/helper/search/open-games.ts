@@ -1,0 +1,73 @@
+import { limits, viewerZone, type FeedFilters, type Listing } from "@tabletop/domain";
+import { and, eq, ne, not, notExists, sql } from "drizzle-orm";
+
+import type { Context } from "../../../context";
+import { preparedOnce } from "../../../database/queries";
+import { applications, listings } from "../../../database/schema";
+import { searchListings } from "../../listings/feed";
+import { isBlocked } from "../../users/blocks";
+import { botId } from "../../users/public-user";
+import { asker, type AskerSettings } from "../asker";
+
+const firstLimit = 2 * limits.helperCards;
+const limitGrowth = 8;
+
+const searchesUnderWay = preparedOnce(() => new Map<string, Promise<Listing[]>>());
+
+/** The Feed as anyone sees it. It is the bot's costliest query, so those who ask together share it. */
+function sharedSearch(
+  context: Context,
+  timezone: string,
+  filters: FeedFilters,
+  limit: number,
+): Promise<Listing[]> {
+  const underWay = searchesUnderWay(context.db);
+  const key = JSON.stringify([filters, filters.weekday && timezone, limit]);
+  const anyone = { id: botId, timezone, timezoneOverride: null };
+  const search =
+    underWay.get(key) ??
+    searchListings(context, anyone, filters, { limit }).finally(() => underWay.delete(key));
+  underWay.set(key, search);
+  return search;
+}
+
+const newToAsker = preparedOnce((db) => {
+  const application = db
+    .select({ id: applications.id })
+    .from(applications)
+    .where(and(eq(applications.playerId, asker), eq(applications.listingId, listings.id)));
+  return db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(
+      and(
+        sql`${listings.id} = any(${sql.placeholder("ids")})`,
+        ne(listings.gmId, asker),
+        notExists(application),
+        not(isBlocked(asker, listings.gmId)),
+      ),
+    )
+    .prepare("helper_new_to_asker");
+});
+
+async function onlyNew(context: Context, askerId: string, games: Listing[]): Promise<Listing[]> {
+  if (games.length === 0) return [];
+  const ids = games.map(({ id }) => id);
+  const rows = await newToAsker(context.db).execute({ askerId, ids });
+  const newIds = new Set(rows.map(({ id }) => id));
+  return games.filter(({ id }) => newIds.has(id));
+}
+
+/** Up to `wanted` matches, newest first: none of the asker's own, applied to or across a block. */
+export async function gamesFor(
+  context: Context,
+  searcher: AskerSettings,
+  filters: FeedFilters,
+  wanted: number,
+): Promise<Listing[]> {
+  for (let limit = firstLimit; ; limit *= limitGrowth) {
+    const matches = await sharedSearch(context, viewerZone(searcher), filters, limit);
+    const games = await onlyNew(context, searcher.id, matches);
+    if (games.length >= wanted || matches.length < limit) return games.slice(0, wanted);
+  }
+}
