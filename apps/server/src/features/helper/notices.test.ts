@@ -2,7 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 
-import { listings, users } from "../../database/schema";
+import { listings } from "../../database/schema";
 import { serverForTests } from "../../testing/test-server";
 import { paths, talk } from "./testing/talk";
 
@@ -86,8 +86,7 @@ test("a repeated or refused decision sends nothing", async () => {
 
 test("whoever turned notices off gets none, and the other side still does", async () => {
   const { gm, player, listing, toGm, toPlayer } = await table();
-  const turnOff = ({ id }) =>
-    server.context.db.update(users).set({ notifyApplications: false }).where(eq(users.id, id));
+  const turnOff = ({ api }) => api.updateMe({ body: { notifyApplications: false } });
 
   await turnOff(gm);
   const application = await gm.api.acceptApplication(await player.applyTo(listing));
@@ -105,6 +104,6 @@ test("a notice doesn't give away a hidden listing", async () => {
   await gm.api.acceptApplication(application);
 
   const [{ body }] = await toPlayer.notices();
-  expect(body).toContain("a game you applied to");
+  expect(body).toContain("accepted you into a game");
   expect(body).not.toMatch(/Observatory|February/);
 });

@@ -5,7 +5,7 @@ import { millisecondsInMinute } from "date-fns/constants";
 import { eq } from "drizzle-orm";
 import { afterEach, describe, expect, test } from "vitest";
 
-import { characters, frameAwards, frames, listings, messages, users } from "../../database/schema";
+import { characters, frameAwards, frames, listings, messages } from "../../database/schema";
 import { serverForTests, startOfTests } from "../../testing/test-server";
 import { ask, bullets, paths, talk } from "./testing/talk";
 
@@ -110,7 +110,7 @@ describe("sessions and zones", () => {
     expect((await about(person, "timezone")).body).toContain(
       "your device's zone, Europe/Berlin, where it's now Wednesday 6 January at 13:00",
     );
-    await change(users, person, { timezoneOverride: "America/Los_Angeles" });
+    await person.api.updateMe({ body: { timezoneOverride: "America/Los_Angeles" } });
     expect((await about(person, "timezone")).body).toContain(
       "you chose, America/Los Angeles, where it's now Wednesday 6 January at 04:00",
     );
@@ -130,9 +130,9 @@ test("party chats are listed until the player leaves", async () => {
 
 test("notifications say how the toggles stand", async () => {
   const person = await server.signUp();
-  await change(users, person, { notifyApplications: false });
+  await person.api.updateMe({ body: { notifyApplications: false } });
   expect((await about(person, "notifications")).body).toMatch(
-    /banners are on.*applications are off/,
+    /banners are on.*notices from me are off/,
   );
 });
 
@@ -153,7 +153,7 @@ test("frames are those held, the active one first", async () => {
     );
   expect((await ask(person, "frame")).body).toContain("None is active");
 
-  await change(users, person, { activeFrameId: made[1].id });
+  await person.api.updateMe({ body: { activeFrameId: made[1].id } });
   expect(bullets(await ask(person, "frame"))).toEqual(["Briar (active)", "Amber"]);
 });
 

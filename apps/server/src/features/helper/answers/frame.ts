@@ -32,5 +32,5 @@ export const frame: TopicAnswer = async (context, { askerId }) => {
         say(first.isActive ? "frame.how" : "frame.noneActive"),
       )
     : sentences(say("frame.about"), say("frame.none"));
-  return { body, buttons: [open("editProfile")], choices: ["profile"] };
+  return { body, buttons: [open("profile")], choices: ["profile"] };
 };

@@ -55,7 +55,7 @@ export const reviewApplications: TopicAnswer = async (context, { askerId }) => {
   const lines = rows.map(({ title, pendingCount: count }) =>
     say("review-applications.line", { game: gameName(title), count }),
   );
-  const intro = say("review-applications.intro");
+  const intro = say("review-applications.intro", { count: busiest.total });
   return {
     body: bulleted(intro, lines, busiest.total, say("review-applications.how")),
     buttons: [open("applications", busiest.id), ...(busiest.total > 1 ? [open("myGames")] : [])],

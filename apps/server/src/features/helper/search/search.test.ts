@@ -4,7 +4,7 @@ import { eq } from "drizzle-orm";
 import fc from "fast-check";
 import { beforeEach, describe, expect, test } from "vitest";
 
-import { blocks, listings } from "../../../database/schema";
+import { listings } from "../../../database/schema";
 import { serverForTests, startOfTests } from "../../../testing/test-server";
 import { ask, cardTitles, paths, talk } from "../testing/talk";
 import { searchQuestion } from "./search-words";
@@ -64,10 +64,8 @@ describe("a search", () => {
     await gm.api.declineApplication(await player.applyTo(await post("Declined From")));
     const [blocker, blocked] = [await server.signUp(), await server.signUp()];
     await Promise.all([blocker.post(), blocked.post()]);
-    await server.context.db.insert(blocks).values([
-      { blockerId: blocker.id, blockedId: player.id },
-      { blockerId: player.id, blockedId: blocked.id },
-    ]);
+    await blocker.api.blockUser(player);
+    await player.api.blockUser(blocked);
 
     expect(cardTitles(await bot.ask("any 5e games?"))).toEqual(["Has Room"]);
   });
