@@ -19,7 +19,8 @@ export function Text({
   return (
     <NativeText
       {...props}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      // Without `minWidth`, a browser lets one long word push its row off the screen.
+      style={[typography[variant], { color: colors[color], textAlign: align, minWidth: 0 }, style]}
     />
   );
 }
