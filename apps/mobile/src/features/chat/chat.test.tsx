@@ -138,7 +138,7 @@ describe("unread counts", () => {
     const app = await openChat({ at: "/messages", bodies: ["One"] });
     await app.arrive("Two");
     expect(screen.getByLabelText("2 unread")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Messages, 2 unread")).toBeOnTheScreen();
+    expect(screen.getByLabelText("2 Messages unread")).toBeOnTheScreen();
     expect(screen.getByText("Marta: Two")).toBeOnTheScreen();
 
     await app.emit("read:update", { conversationId: app.id, userId: me.id, seq: 2 });
