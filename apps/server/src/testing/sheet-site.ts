@@ -65,7 +65,7 @@ export async function startSheetSite() {
     makePrivate: (id) =>
       answer(sheetPath(id), envelope(403, { serverMessage: "Unauthorized Access Attempt." })),
     dropConnection: (id) => answer(sheetPath(id), (response) => response.destroy()),
-    async close() {
+    close: async () => {
       server.closeAllConnections();
       await once(server.close(), "close");
     },
