@@ -32,6 +32,7 @@ const settingsSchema = z
       .max(65_535, portError)
       .default(3000),
     PUBLIC_URL: url(/^https?$/, "https://games.example.org")
+      .regex(/^[^?#]*$/, "must not hold ? or #")
       .overwrite((address) => address.replace(/\/+$/, ""))
       .optional(),
     DATA_DIR: z

@@ -16,6 +16,7 @@ import * as z from "zod";
 
 import type { Context } from "../context";
 import type { Handlers, Viewer } from "./handlers";
+import { networkOf } from "./rate-limits";
 
 type FindViewer = (context: Context, token: string) => Promise<Viewer>;
 type AnyHandler = (context: Context, request: object) => Promise<unknown>;
@@ -30,11 +31,18 @@ function successStatus(route: Route): number {
   return route.gives ? 200 : 204;
 }
 
+/** A missing body is an empty file, which the route refuses in its own words. */
+const uploadedBytes = z
+  .instanceof(Uint8Array)
+  .catch(() => new Uint8Array())
+  .meta({ type: "string", format: "binary", default: undefined });
+
 function schemaOf(route: Route): FastifySchema {
   return {
     ...(route.at.includes(":id") && { params: z.object({ id }) }),
     ...(route.query && { querystring: route.query }),
     ...(route.body && { body: route.body }),
+    ...(route.upload && { body: uploadedBytes, consumes: ["application/octet-stream"] }),
     response: { [successStatus(route)]: route.gives ?? z.undefined(), default: errorBody },
     security: route.access === "anyone" ? [] : [{ bearer: [] }],
   };
@@ -60,9 +68,10 @@ function acceptBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser("error", "error");
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<Buffer>("*", { parseAs: "buffer" }, (request, bytes, done) => {
-    if (bytes.length === 0) done(null);
-    else if (request.routeOptions.schema?.body) void parseJson(request, bytes.toString(), done);
-    else done(null, bytes);
+    const expected = request.routeOptions.schema?.body;
+    if (!expected || bytes.length === 0) done(null);
+    else if (expected === uploadedBytes) done(null, bytes);
+    else void parseJson(request, bytes.toString(), done);
   });
 }
 
@@ -98,8 +107,10 @@ export function registerApi(
         viewers.set(request, viewer);
       },
       async handler(request, reply) {
-        const { params, query, body = Buffer.alloc(0), ip } = request;
-        const input = { id: params.id, query, body, ip, viewer: viewers.get(request) };
+        const { params, query, body } = request;
+        const viewer = viewers.get(request);
+        const caller = viewer ? { viewer } : { ip: networkOf(request.ip) };
+        const input = { id: params.id, query, body, ...caller };
         const answer = await (handlers[name] as AnyHandler)(context, input);
         return reply.status(successStatus(route)).send(answer);
       },

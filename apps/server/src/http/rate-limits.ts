@@ -1,5 +1,6 @@
 import { ApiError } from "@tabletop/domain";
 import { secondsInHour, secondsInMinute } from "date-fns/constants";
+import ipaddr from "ipaddr.js";
 import { RateLimiterMemory, type RateLimiterRes } from "rate-limiter-flexible";
 
 /** Counted by each server on its own, and set well above real use. */
@@ -22,6 +23,12 @@ export type RateLimits = {
   /** Counts one use against `key`, a user or network address; throws `rate_limited` past the allowance. */
   spend: (allowance: keyof typeof allowances, key: string) => Promise<void>;
 };
+
+/** What a caller's address counts as. One IPv6 subscriber holds a whole /64. */
+export function networkOf(ip: string): string {
+  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(":") : address.toString();
+}
 
 export function waitError(waitMs: number): ApiError {
   return new ApiError("rate_limited", { retryAfterSec: Math.max(1, Math.ceil(waitMs / 1000)) });

@@ -60,6 +60,8 @@ export function community(url, dataDir) {
   return {
     visitor,
     signUp,
+    /** The same login, talking to this server. */
+    as: ({ token, id, email }) => person({ token, user: { id, email } }),
     /** The same person on another device. */
     logIn: async ({ email }) => person(await visitor.logIn({ body: { email, password } })),
     /** A GM, a listing and accepted players. */

@@ -1,10 +1,20 @@
-import { mkdtempSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import { randomUUID } from "node:crypto";
+import { mkdtempSync, symlinkSync, writeFileSync } from "node:fs";
+import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { bundleServer } from "../../../../scripts/bundle-server";
 import { root } from "../../../../scripts/project";
 import { openDatabase } from "../database/database";
+import { runSql } from "./run-sql";
+
+async function dropDatabases(prefix) {
+  const url = process.env.TEST_DATABASE_URL;
+  if (!url) return;
+  const made = await runSql(url, `select datname from pg_database where datname ^@ '${prefix}'`);
+  await Promise.all(made.map(({ datname }) => runSql(url, `drop database ${datname} (force)`)));
+}
 
 /** Creating an embedded database takes seconds, so it is done once and each server gets a copy.
  * The command is bundled once too, for the tests that start and kill real processes. */
@@ -18,5 +28,10 @@ export default async function setup(project) {
     openDatabase({ DATA_DIR: template }).then((engine) => engine.close()),
   ]);
   project.provide("folders", { scratch, template, command });
-  return () => rmSync(scratch, { recursive: true, force: true });
+  const databasePrefix = `test_${randomUUID().slice(0, 8)}_`;
+  project.provide("databasePrefix", databasePrefix);
+  return async () => {
+    await rm(scratch, { recursive: true, force: true });
+    await dropDatabases(databasePrefix);
+  };
 }

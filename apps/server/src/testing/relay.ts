@@ -20,6 +20,7 @@ export async function relayTo(serviceUrl, defaultPort) {
     if (state === "cut") near.destroy();
     if (state !== "up") return;
     const far = watch(connect({ ...service, noDelay: true }));
+    far.on("error", () => near.destroy());
     near
       .on("close", () => far.destroy())
       .pipe(far)

@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 import { cpSync, mkdtempSync } from "node:fs";
 import path from "node:path";
 
-import pg from "pg";
 import { inject } from "vitest";
+
+import { runSql } from "./run-sql";
 
 /** When set, the server's tests run on this PostgreSQL instead of the embedded engine. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
@@ -18,16 +19,9 @@ export function embeddedStorage() {
   return { DATA_DIR };
 }
 
-export async function runSql(url, text) {
-  const client = new pg.Client(url);
-  await client.connect();
-  const { rows } = await client.query(text).finally(() => client.end());
-  return rows;
-}
-
-export async function postgresStorage() {
-  const name = `test_${randomUUID().replaceAll("-", "")}`;
-  await runSql(postgresUrl, `create database ${name}`);
+export async function postgresStorage(options = "") {
+  const name = inject("databasePrefix") + randomUUID().replaceAll("-", "");
+  await runSql(postgresUrl, `create database ${name} ${options}`);
   return { DATA_DIR: scratchFolder(), DATABASE_URL: new URL(name, postgresUrl).href };
 }
 
