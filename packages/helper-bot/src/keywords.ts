@@ -13,16 +13,13 @@ import { entriesOf } from "./text/lists";
 import { readWords } from "./text/read";
 import { compounds, shorthand } from "./text/shorthand";
 import { createSpeller } from "./text/speller";
+import { irregularForms } from "./text/stems";
 import { topicKeywords } from "./topics";
 import { type Strength, strengths } from "./topics/topic";
 
-export type Cue = {
-  topic: HelpTopic;
-  strength: Strength;
-  source: string;
-  required: Pattern[];
-  forbidden: Pattern[];
-};
+export type Condition = { required: Pattern[]; forbidden: Pattern[] };
+
+export type Cue = Condition & { topic: HelpTopic; strength: Strength; source: string };
 
 function mergeConcepts(groups: Concepts[]): Concepts {
   const merged: Concepts = {};
@@ -42,17 +39,18 @@ const appConcepts = mergeConcepts([
 
 export const grammar = new Grammar(mergeConcepts([appConcepts, context]));
 
-function compileCue(topic: HelpTopic, strength: Strength, source: string): Cue {
+function compileCondition(source: string): Condition {
   const parts = source.split(" & ");
   return {
-    topic,
-    strength,
-    source,
     required: parts.filter((part) => !part.startsWith("!")).map((part) => grammar.compile(part)),
     forbidden: parts
       .filter((part) => part.startsWith("!"))
       .map((part) => grammar.compile(part.slice(1))),
   };
+}
+
+function compileCue(topic: HelpTopic, strength: Strength, source: string): Cue {
+  return { topic, strength, source, ...compileCondition(source) };
 }
 
 export const cues = helpTopics.flatMap((topic) => [
@@ -61,6 +59,13 @@ export const cues = helpTopics.flatMap((topic) => [
   ),
   ...entriesOf(topicKeywords[topic].hints).map((source) => compileCue(topic, "hint", source)),
 ]);
+
+export const givingWay = new Map(
+  helpTopics.flatMap((topic) => {
+    const source = topicKeywords[topic].givesWayTo;
+    return source ? [[topic, compileCondition(source)] as const] : [];
+  }),
+);
 
 /** Every word that is at ease in a question about the app. */
 export const familiarWords = grammar.compile(
@@ -82,9 +87,17 @@ const speller = createSpeller({
     ...Object.values(context),
     ...compounds.keys(),
     ...shorthand.keys(),
+    ...irregularForms.keys(),
   ]),
 });
 
+const courtesy = grammar.compile("COURTESY");
+
 export function readMessage(text: string): Message {
-  return new Message(readWords(text, speller), grammar);
+  const whole = new Message(readWords(text, speller), grammar);
+  const dropped = whole.find(courtesy);
+  const rest = whole.words.filter(
+    (_, at) => !dropped.some(({ start, end }) => start <= at && at < end),
+  );
+  return dropped.length > 0 && rest.length > 0 ? new Message(rest, grammar) : whole;
 }

@@ -78,6 +78,6 @@ export function matchTopic(text: string): TopicMatch {
   }
   const folded = fold(text);
   const named = alwaysAnswered.find(({ word }) => word.test(text) || word.test(folded));
-  const topic = named ? (scores[0]?.topic ?? named.topic) : "menu";
-  return { topic, alternatives: [], evidence };
+  const doubted = scores.find(({ points }) => points > pointsToAnswer);
+  return { topic: named ? (doubted ?? named).topic : "menu", alternatives: [], evidence };
 }

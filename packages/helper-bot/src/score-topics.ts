@@ -1,11 +1,12 @@
 import type { HelpTopic } from "@tabletop/domain";
 
-import { type Cue, cues, grammar } from "./keywords";
+import { type Condition, type Cue, cues, givingWay, grammar } from "./keywords";
+import type { Pattern } from "./patterns/grammar";
 import type { Message } from "./patterns/message";
 import { topicKeywords } from "./topics";
 import type { Strength } from "./topics/topic";
 
-export type MatchedCue = { cue: Cue; positions: number[] };
+type MatchedCue = { cue: Cue; positions: number[] };
 
 export type TopicScore = {
   topic: HelpTopic;
@@ -31,13 +32,19 @@ const mostFromHints = 7;
 const perMatchedWord = 0.1;
 const forBeingAskedAbout = 2.25;
 const forBeingOftenBackground = -0.75;
+const forGivingWay = -2.5;
 
 const asking = grammar.compile("ASKING");
 
+function meets(message: Message, { required, forbidden }: Condition): boolean {
+  return (
+    required.every((part) => message.has(part)) && !forbidden.some((part) => message.has(part))
+  );
+}
+
 function matchedCues(message: Message): MatchedCue[] {
-  const has = message.has.bind(message);
   return cues
-    .filter((cue) => cue.required.every(has) && !cue.forbidden.some(has))
+    .filter((cue) => meets(message, cue))
     .map((cue) => ({ cue, positions: cue.required.flatMap((part) => message.positionsOf(part)) }));
 }
 
@@ -60,27 +67,36 @@ function pointsOf(best: MatchedCue, furtherCues: number): number {
   );
 }
 
+/** In "I was accepted. How do I leave?" the first sentence is only background. */
+function isAskedAbout(message: Message, { required: [subject] }: Cue): boolean {
+  const clausesOf = (pattern: Pattern): (number | undefined)[] =>
+    message.positionsOf(pattern).map((at) => message.words[at]?.clause);
+  const askingClauses = clausesOf(asking);
+  return subject !== undefined && clausesOf(subject).some((at) => askingClauses.includes(at));
+}
+
+function tieBreaks(message: Message, best: Cue, wordsMatched: number): number {
+  const rivalWords = givingWay.get(best.topic);
+  return (
+    perMatchedWord * wordsMatched +
+    (isAskedAbout(message, best) ? forBeingAskedAbout : 0) +
+    (topicKeywords[best.topic].isOftenBackground ? forBeingOftenBackground : 0) +
+    (rivalWords && meets(message, rivalWords) ? forGivingWay : 0)
+  );
+}
+
 /** Every topic with a cue in the message, best first. */
 export function scoreTopics(message: Message): TopicScore[] {
   const matches = matchedCues(message);
-  const clauseAt = (position: number): number | undefined => message.words[position]?.clause;
-  const askingClauses = new Set(message.positionsOf(asking).map(clauseAt));
-
   return [...new Set(matches.map(({ cue }) => cue.topic))]
     .flatMap((topic): TopicScore[] => {
       const { kept, used } = independent(matches.filter(({ cue }) => cue.topic === topic));
       const [best, ...further] = kept;
       if (!best) return [];
       const points = pointsOf(best, further.length);
-      // In "I was accepted. How do I leave?" the first sentence is only background.
-      const [subject] = best.cue.required.map((part) => message.positionsOf(part));
-      const isAskedAbout = subject?.some((position) => askingClauses.has(clauseAt(position)));
-      const rank =
-        points +
-        perMatchedWord * used.size +
-        (isAskedAbout ? forBeingAskedAbout : 0) +
-        (topicKeywords[topic].isOftenBackground ? forBeingOftenBackground : 0);
-      return [{ topic, points, rank, cues: kept }];
+      return [
+        { topic, points, rank: points + tieBreaks(message, best.cue, used.size), cues: kept },
+      ];
     })
     .sort((a, b) => b.rank - a.rank);
 }

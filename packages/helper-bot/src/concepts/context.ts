@@ -13,7 +13,7 @@ export const context = {
     death save, disadvantage, initiative, armor, armour, ac, dc, thac0, hp, hit points|dice, damage,
     crit, grapple, feat, proficiency, modifier, bonus, short|long rest, concentration, reaction,
     sneak, smite, rage, wild shape, ritual, fireball, eldritch, counterspell, potion, weapon, sword,
-    longsword, bow !out, shield, loot, trap, monster, dragon, beholder, lich, mimic, undead, zombie,
+    longsword, bow !out, shield, loot, trap, monster, beholder, lich, mimic, undead, zombie,
     encounter, cr, xp, npc, villain, bbeg, tavern, dungeon, riddle, plot hook, lore, alignment,
     stealth, perception, insight, persuasion, athletics, skill|ability|sanity|strength check|roll,
     darkvision, exhaustion, stunned, prone, flanking, cast, spellcasting, spellbook, magical,
@@ -41,7 +41,8 @@ export const context = {
     puzzles, a|my|find familiar, bonus|free|extra|legendary|ready|help|dodge action,
     action economy|surge, opportunity attack, with|have|get|gain|does|is advantage,
     rolling for|stats, many players ~~ for SYSTEM, metagame, metagaming, railroad,
-    carrying capacity, encumbrance, a nat 20|1`,
+    carrying capacity, encumbrance, a nat 20|1, much gold, keep ~ engaged,
+    start|prep|prepare ~ first session, a dragon, dragons breath`,
 
   /** Subjects that the app has nothing to do with, though they borrow its words. */
   OUTSIDE_WORLD: `
@@ -81,7 +82,16 @@ export const context = {
     bowling, # ad, job offer, toilet, lamp, maps, hiking, hidden gem|gems, block party, template,
     time is it in, pay off, classes start|begin, tour, what language,
     say ~ in spanish|french|german|japanese, boat, gene, set ~ timer, =tire, tires, =cook, cooking,
-    a|my resume, wifi|router|computer password, dating app|profile|site, stand for, vs,
-    seat upgrade, boeing, tell ~ joke, parking|work|building permit`,
+    a|my resume, wifi|router|computer password, dating app|profile|site, stand for, seat upgrade,
+    boeing, tell ~ joke, parking|work|building permit, pivot table, drop|take|fail a class, knicks`,
   BEFORE_A_THING: "my, our, your, a, an, the, of, in, on, for, from, at, with",
+
+  /** Said around a question, and dropped before it is read. */
+  COURTESY: `
+    ^ OPENER [OPENER] [OPENER], thanks|thx|ty in advance, ^ please help [me] $, please help $,
+    lol|lmao|haha|thumbsup $`,
+  OPENER: `
+    hi, hello, hey, heya, hiya, yo, howdy, greetings, good morning|afternoon|evening,
+    hi|hello|hey there, ok so, so, um, sorry, excuse me, quick|dumb|stupid|silly|noob question,
+    sorry to bother you, sorry if ~~ question, hi|hello|hey|yo bot|helper`,
 };

@@ -9,8 +9,8 @@ export const phrasing = {
     no way|option|longer, trouble, impossible, struggling, fail to, blocked|stopped|prevented from`,
   ASKING: `
     how do|can|to|would|does|long|many|much|should|come, can|could|may|should|do|am|will|did I,
-    where, why, when, is there|it, what do|can|should|happens|now|does|is, help me,
-    I ~ want|need|would-like|trying to, ^ please, can|could you, way to`,
+    where, why, when, is there|it, what do|can|should|happens|now|does|is, help me, ^ please,
+    can|could you, way to, I ~ =want|=need|would-like|trying-to`,
   WANT: `
     want, need, would like|love|prefer, wish, hoping, trying, looking to, keen, plan, ready to,
     thinking of|about, interested in, decided, going to, have to, got to, time to, itching, eager,
@@ -19,7 +19,9 @@ export const phrasing = {
     how ~ to, how do|can|would|should|does|could I|you|one|people|someone, how I, way to, let me,
     can|could|may I|you|anyone, WANT, where ~ I|to, possible to, option to, help me, please,
     steps to|for, allowed to,
-    ^ how JOIN|LEAVE|CHANGE|REMOVE|CREATE|HOST|ACCEPT|become|choose|stop|find|get`,
+    ^ how JOIN|LEAVE|CHANGE|REMOVE|CREATE|HOST|ACCEPT|become|choose|stop|find|get,
+    how I can|could|should|would|do|might, able to, TAP|use|do to, instructions to|for|on, CANNOT,
+    what happens if|when I`,
   WHERE: "where, find, locate, access, open, see, view, get|go to, show, check, look at, pull up",
   BROKEN: `
     broken, not ~ work|load|open|save|respond, fail, error, stuck, bug, buggy, glitch, glitchy,
@@ -50,4 +52,6 @@ export const phrasing = {
     WEEKDAY, today, tonight, tomorrow, weekend, weeknight, weekday, this|next|coming week|month,
     this evening|afternoon|morning`,
   TIME_OF_DAY: "evening, morning, afternoon, night, late night, daytime, noon, midnight",
+  SEVERAL: "multiple, several, two, many, more than one",
+  LENGTH_LIMIT: "lengthlimit, howmanycharacters, how long can|should",
 };

@@ -52,4 +52,5 @@ export const plainWords = wordsOf(`
   were what whatever when whenever where whether which while who whoever whole whom whose why wife
   will wish with within without wonder word work works world worried worry worse worst would write
   wrote wtf yeah year yep yes yesterday yet yo you your yours yourself yup
+  guest middle slip
 `);

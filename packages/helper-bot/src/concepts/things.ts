@@ -17,7 +17,7 @@ export const things = {
   STAFF: `
     mod, moderator, moderation, admin, administrator, staff, support team, customer service|support,
     real person|human, human, dev, developer, someone|person in charge, safety team, helpdesk,
-    who moderates|polices`,
+    who moderates|polices, moderater`,
 
   GAME: `
     game, campaign, table, oneshot, adventure, chronicle, westmarch, LISTING, party, group, lfg,
@@ -46,19 +46,17 @@ export const things = {
     my apps, candidature, candidacy, petition, my submission|bid|entry|inscription, my pitch to,
     demand to join, solicitation, my demand, on|about|of my app $`,
   APPLICANT: `
-    applicant, hopefuls, who|that ~ applied|applying|applies|signed-up|requested,
-    who|PERSON ~ wants|want|asked|asking|requested|requesting|wanting to join|play,
-    prospective|potential|pending|interested|waiting PLAYER|people, incoming ~ APPLICATION,
-    PERSON ~ want|wants in, PERSON ~ waiting on|for me|my,
-    waiting on|for me to ACCEPT|decide|answer|respond,
-    PERSON [has|have|had|is|are|who|that] applied|applying|applies, in ~ queue|line for MY_GAME,
-    applications|requests waiting, any bites|takers|interest, bites, takers,
-    the|a|my|this|new|any|each|one candidate, candidates, new|any apps, apps for MY_GAME, bitten,
-    PERSON who ~ want|wants ~ JOIN|enter, people|PLAYER|ones i ~ DECIDED, join requests,
-    COUNT|many|some PERSON ~ want|wants|wanting ~ join, applications to go|review|read|check|answer,
-    petitioner, did|has anyone|someone apply`,
-  SESSION: `
-    session, game night, meetup, gamenight, get together, game day, partida`,
+    applicant, petitioner, hopefuls, candidates, the|a|my|this|new|any|each|one candidate,
+    prospective|potential|pending|interested|waiting PLAYER|people,
+    who|that ~ applied|applying|applies|signed-up|requested,
+    PERSON [has|have|had|is|are|who|that] applied|applying|applies, did|has anyone|someone apply,
+    who|PERSON ~ want|ask|request to join|play, PERSON ~ want in, PERSON who ~ want ~ JOIN|enter,
+    COUNT|many|some PERSON ~ want ~ join, PERSON ~ waiting on|for me|my,
+    waiting on|for me to ACCEPT|decide|answer|respond, in ~ queue|line for MY_GAME,
+    people|PLAYER|ones i ~ DECIDED, incoming ~ APPLICATION, join requests,
+    applications|requests waiting, applications to go|review|read|check|answer, new|any apps,
+    apps for MY_GAME, any interest, bites, bitten, takers`,
+  SESSION: "session, game night|day, gamenight, meetup, get together, partida",
   FEED: `
     board, search results, home page|screen, homepage, main page|screen,
     the|my|your|in|on|game feed, ^ feed, game list, list of games|campaigns`,

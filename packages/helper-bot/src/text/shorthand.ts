@@ -30,7 +30,7 @@ export const shorthand = tableOf(`
   organise = organize, synchronise = synchronize, synch = sync, personalised = personalized,
   behaviour = behavior, rejoin = join again, reapply = apply again, repost = post again,
   reapplying = applying again, fav = favorite, favourite = favorite, sry = sorry,
-  urself = yourself, gamemaster|dungeonmaster = gm, signin|logon = login, signout = logout,
+  urself = yourself, gamemaster|dungeonmaster = gm, signin|logon|logn = login, signout = logout,
   aeroplane = airplane, westmarches = westmarch, thankyou = thanks, lil = little
 `);
 
@@ -45,7 +45,7 @@ export const compounds = tableOf(`
   log out|sign out|log off = logout, re send = resend, re sync = resync,
   re open = reopen, re try = retry, re apply = apply, re sent = resent, re link = relink,
   re import = reimport, re list = relist, re enable = enable, un hide = unhide, un mute = unmute,
-  un block = unblock, un apply = unapply, un join = unjoin, un verified = unverified,
+  un block = unblock, un decline = undecline, un accept = unaccept, un sign = unsign, un apply = unapply, un join = unjoin, un verified = unverified,
   read only = readonly, pop up = popup, pop ups = popups, wait list|waiting list = waitlist,
   character limit|character count|word limit|word count|character max|letter limit = lengthlimit,
   many characters = howmanycharacters, special characters|special character = symbols,

@@ -64,9 +64,10 @@ function mentionsIn(words: string[]): Map<string, number> {
   for (const word of words) mentions.set(word, (mentions.get(word) ?? 0) + 1);
   for (const [word, count] of Array.from(mentions)) {
     // The word list lacks slang such as "admin", and its plural too.
-    const forms = englishWords.has(word)
-      ? possibleForms(word).filter((form) => englishWords.has(form))
-      : [`${word}s`];
+    const forms =
+      englishWords.has(word) || word.length < 4
+        ? possibleForms(word).filter((form) => englishWords.has(form))
+        : [`${word}s`];
     for (const form of forms) mentions.set(form, Math.max(count, mentions.get(form) ?? 0));
   }
   return mentions;

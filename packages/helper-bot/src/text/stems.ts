@@ -2,7 +2,7 @@ import { stem } from "porter2";
 
 import { tableOf } from "./lists";
 
-const irregularForms = tableOf(`
+export const irregularForms = tableOf(`
   sent = send, took|taken = take, made = make, got|gotten = get, ran = run, wrote|written = write,
   hid|hidden = hide, left = leave, went|gone = go, came = come, gave|given = give, saw|seen = see,
   said = say, told = tell, found = find, lost = lose, forgot|forgotten = forget, heard = hear,
