@@ -158,6 +158,12 @@ describe("mailed links", () => {
     expect(screen.getByText(/If wren@example.com has an account/)).toBeOnTheScreen();
   });
 
+  test("someone still logged in finds their address filled in", async () => {
+    await renderApp("/forgot-password");
+    expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("wren@example.com");
+    expect(screen.queryByText("Back to login")).toBeNull();
+  });
+
   test("a reset ends the login on this device", async () => {
     const app = await renderApp("/reset-password?token=abc");
     app.routes.handlers.resetPassword = () => {};

@@ -10,16 +10,19 @@ import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
 import { api } from "@/lib/api";
 import { goBack } from "@/lib/navigation";
+import { useSession } from "@/lib/session";
 import { useFormAction } from "@/lib/use-action";
 
 import { AuthCard } from "./auth-card";
 import { emailInput } from "./input-kinds";
 
 export function ForgotPasswordScreen(): ReactNode {
-  const { t } = useTranslation("auth");
+  const { t } = useTranslation(["auth", "common"]);
+  // The helper bot also sends people here who are still logged in.
+  const user = useSession((session) => session.user);
   const form = useForm({
     resolver: zodResolver(forgotPasswordInput),
-    defaultValues: { email: "" },
+    defaultValues: { email: user?.email ?? "" },
   });
   const request = useFormAction(form, {
     mutationFn: async (body) => {
@@ -32,7 +35,13 @@ export function ForgotPasswordScreen(): ReactNode {
     <AuthCard
       title={t("forgot.title")}
       intro={t("forgot.intro")}
-      below={<Button variant="ghost" label={t("toLogin")} onPress={() => goBack("/login")} />}
+      below={
+        <Button
+          variant="ghost"
+          label={t(user ? "common:back" : "toLogin")}
+          onPress={() => goBack("/login")}
+        />
+      }
     >
       <FormTextField
         control={form.control}

@@ -96,7 +96,7 @@ function SafetyActions({ profile: { id, displayName, blockedByMe } }: Props): Re
         danger
         title={t("block.title", { name: displayName })}
         message={t("block.message")}
-        confirmLabel={t("block.confirm", { name: displayName })}
+        confirmLabel={t("block.confirm")}
         busy={block.busy}
         error={block.error}
         onConfirm={() => block.run(true)}

@@ -68,7 +68,7 @@ describe("someone's profile", () => {
   test("blocking takes Message away until it is undone", async () => {
     await renderProfileOf(marta);
     await press("Block");
-    await press("Block Marta");
+    await press("Block this person");
     expect(button("Message")).toBeNull();
     await press("Unblock");
     expect(button("Message")).toBeEnabled();
