@@ -12,7 +12,7 @@ import { botId, publicUserOf } from "../users/public-user";
 
 const usersListed = 25;
 
-/** Shortest names first, which puts an exact match on top. */
+/** Shortest names first, which puts an exact match on top. No index serves a part of a name. */
 async function findMembers(context: Context, where: SQL): Promise<string[]> {
   const members = await context.db
     .select({ id: users.id })
