@@ -17,7 +17,7 @@ export function serializeSnapshot(client: PersistedClient): string {
     const { data } = query.state;
     const state = {
       ...query.state,
-      data: isPaged(data) ? firstPages(data) : data,
+      data: isPaged(data) ? firstPages(data, MAX_PAGES) : data,
       status: "success",
       error: null,
       fetchFailureReason: null,
@@ -36,6 +36,9 @@ function isPaged(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pageParams" in data;
 }
 
-function firstPages({ pages, pageParams }: InfiniteData<unknown>): InfiniteData<unknown> {
-  return { pages: pages.slice(0, MAX_PAGES), pageParams: pageParams.slice(0, MAX_PAGES) };
+export function firstPages<Page>(
+  { pages, pageParams }: InfiniteData<Page>,
+  count: number,
+): InfiniteData<Page> {
+  return { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
 }

@@ -114,6 +114,17 @@ describe("freshness", () => {
     expect(app.callsTo("getFeed")[before].query).toEqual({});
   });
 
+  test("coming back to a long search fetches only its first pages again", async () => {
+    const app = await renderApp("/", { listings: campaigns(120) });
+    for (const row of [12, 35, 57, 80]) await scrollToRow(row);
+    await press("Open seats only", "checkbox");
+    await pass(60_000);
+    const before = app.callsTo("getFeed").length;
+    await press("Clear all filters");
+    await pass(1000);
+    expect(app.callsTo("getFeed").length - before).toBe(3);
+  });
+
   test("a change of zone fetches again", async () => {
     const app = await renderApp("/", { listings: [sampleListing()] });
     app.world.me.timezoneOverride = "Asia/Tokyo";

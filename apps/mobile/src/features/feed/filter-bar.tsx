@@ -99,7 +99,7 @@ function PeriodChip({ from, to }: Pick<FeedFilters, "from" | "to">): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
-  chips: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   active: { paddingLeft: spacing.lg },
   summary: { flexShrink: 1 },
 });

@@ -1,16 +1,19 @@
 import { type FeedFilters, type FeedPage, viewerZone } from "@tabletop/domain";
 import {
   type InfiniteData,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 import { useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 
 import { keys } from "@/features/listings/query-keys";
 import { api } from "@/lib/api";
+import { firstPages } from "@/lib/cache-snapshot";
 import { useCurrentUser } from "@/lib/current-user";
 import { queryClient } from "@/lib/query-client";
+import { useSocketEvent } from "@/lib/socket";
 
 type Pages = InfiniteData<FeedPage>;
 
@@ -28,6 +31,19 @@ function renewStaleFeed(): void {
   );
 }
 
+/** A search that is left starts at its top next time, so it keeps only what can be renewed. */
+function shorten(queryKey: QueryKey): void {
+  const state = queryClient.getQueryState<Pages>(queryKey);
+  if (!state?.data || isShort({ state })) return;
+  queryClient.setQueryData(queryKey, firstPages(state.data, MOST_PAGES_RENEWED), {
+    updatedAt: state.dataUpdatedAt,
+  });
+}
+
+function feedKey(zone: string, filters: FeedFilters): QueryKey {
+  return [...keys.feeds, zone, filters];
+}
+
 export type Feed = {
   query: UseInfiniteQueryResult<Pages>;
   /** Starts again from the newest listing. The loaded pages stay if that fails. */
@@ -36,7 +52,8 @@ export type Feed = {
 
 export function useFeed(filters: FeedFilters): Feed {
   // The zone as the server knows it, since that is the one its weekday filter uses.
-  const queryKey = [...keys.feeds, viewerZone(useCurrentUser()), filters];
+  const zone = viewerZone(useCurrentUser());
+  const queryKey = feedKey(zone, filters);
   const paging = {
     queryKey,
     queryFn: ({ pageParam }: { pageParam: string | null }): Promise<FeedPage> =>
@@ -52,6 +69,8 @@ export function useFeed(filters: FeedFilters): Feed {
     refetchOnReconnect: (feed) => isShort(feed) && "always",
   });
   useFocusEffect(useCallback(() => renewStaleFeed(), []));
+  useSocketEvent("connect", renewStaleFeed);
+  useEffect(() => () => shorten(feedKey(zone, filters)), [zone, filters]);
 
   async function refresh(): Promise<void> {
     await queryClient.cancelQueries({ queryKey, exact: true });
