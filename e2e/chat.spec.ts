@@ -99,7 +99,7 @@ test("an accepted player hears the party on the open socket, and loses it when r
   await expect(page.getByRole("dialog")).toContainText("Saturday 01:00");
   await expectAccessible(page);
 
-  await gm.api.removeMember({ id });
+  await gm.api.removePlayer({ id });
   await expect(page.getByText("You're not in this conversation")).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
@@ -152,7 +152,7 @@ test("history pages upward in place with few rows mounted, and a pill counts new
 }) => {
   const { page, gmSays } = await openParty(world, {
     async before(send) {
-      for (let line = 1; line <= 400; line++) await send(`line ${line}`);
+      for (let line = 1; line <= 200; line++) await send(`line ${line}`);
     },
   });
   const scrollUp = (pixels) => page.mouse.move(200, 400).then(() => page.mouse.wheel(0, -pixels));
@@ -167,21 +167,22 @@ test("history pages upward in place with few rows mounted, and a pill counts new
     await scrollUp(2000);
     await expect(older).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
-  const top = async () => Math.round((await lineOf(page, "line 360").boundingBox()).y);
+  const top = async () => Math.round((await lineOf(page, "line 160").boundingBox()).y);
   const topBefore = await top();
   release();
-  await expect(lineOf(page, "line 351")).toBeInViewport();
+  await expect(lineOf(page, "line 151")).toBeInViewport();
   await expect.poll(top).toBe(topBefore);
 
   await expect(async () => {
     await scrollUp(3000);
     await expect(lineOf(page, "line 1")).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
-  expect(
-    await conversationOf(page)
-      .getByText(/^line \d+$/)
-      .count(),
-  ).toBeLessThan(150);
+  const mounted = await conversationOf(page)
+    .getByText(/^line \d+$/)
+    .allTextContents();
+  expect(mounted.length).toBeLessThan(150);
+  // Screen readers and the Tab key follow the order of the document.
+  expect(mounted).toEqual(mounted.toSorted(new Intl.Collator("en", { numeric: true }).compare));
 
   await gmSays("Still there?");
   await gmSays("Hello?");

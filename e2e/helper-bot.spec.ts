@@ -35,7 +35,10 @@ test("a search is read from its start, and its cards can be applied to until hid
   await expect(chat.getByText(/I found 3/)).toBeInViewport({ ratio: 1 });
   await expectAccessible(page);
 
-  await chat.getByRole("button", { name: /Apply.*Night Below/ }).click();
+  await chat
+    .getByRole("article", { name: "Night Below" })
+    .getByRole("button", { name: "Apply" })
+    .click();
   await page.getByRole("dialog").getByRole("textbox").fill("I bring snacks.");
   await page.getByRole("button", { name: "Send application" }).click();
   await expect(chat.getByText("Pending", { exact: true })).toBeVisible();

@@ -28,7 +28,6 @@ export type ChatSocket = {
 };
 
 const ackTimeoutMs = 8_000;
-const longestRetryMs = 10_000;
 
 function messageFromAck(ack: SendAck | undefined): Message {
   if (ack?.ok) return ack.message;
@@ -42,23 +41,19 @@ export function openChatSocket(serverUrl: string, token: string): ChatSocket {
     // WebSocket alone needs no sticky routing between several servers.
     transports: ["websocket"],
     forceNew: true,
-    reconnectionDelayMax: longestRetryMs,
+    reconnectionDelayMax: 10_000,
   });
   const emitter: Socket = socket;
   const refusalListeners = new Set<() => void>();
-  let handshakeRetry: ReturnType<typeof setTimeout> | undefined;
 
   function reconnect(): void {
-    clearTimeout(handshakeRetry);
     socket.disconnect().connect();
   }
 
   socket.on("connect_error", (error) => {
     if (error.message === "unauthenticated") for (const listener of refusalListeners) listener();
-    // Socket.IO doesn't retry a handshake that failed because the server was in trouble.
-    else if (!socket.active) handshakeRetry = setTimeout(reconnect, longestRetryMs);
   });
-  // Nor does it retry after the server hangs up; the new handshake tells whether the login ended.
+  // Socket.IO doesn't retry after the server hangs up; the new handshake tells whether the login ended.
   socket.on("disconnect", (reason) => {
     if (reason === "io server disconnect") socket.connect();
   });
@@ -71,7 +66,6 @@ export function openChatSocket(serverUrl: string, token: string): ChatSocket {
       if (!socket.connected) reconnect();
     },
     close() {
-      clearTimeout(handshakeRetry);
       socket.disconnect();
     },
     on(event, listener) {

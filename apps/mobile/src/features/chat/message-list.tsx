@@ -4,7 +4,9 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "rea
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 
+import { ListCell } from "@/components/list-cell";
 import { spacing } from "@/constants/theme";
+import { isOnline } from "@/lib/connectivity";
 import { useCurrentUser, useViewerZone } from "@/lib/current-user";
 import { useNow } from "@/lib/use-now";
 
@@ -55,6 +57,7 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
         {...listProps}
         data={lines}
         keyExtractor={lineKey}
+        CellRendererComponent={ListCell}
         getItemType={(line) => ("help" in line ? "help" : "text")}
         renderItem={({ item, index }) => (
           <MessageRow
@@ -70,8 +73,13 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
         )}
         ListHeaderComponent={<ListTop history={history} />}
         maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
-        onStartReached={history.loadOlder}
-        onStartReachedThreshold={PRELOAD_SCREENS}
+        onScroll={(event) => {
+          listProps.onScroll?.(event);
+          const { contentOffset, layoutMeasurement } = event.nativeEvent;
+          // `onStartReached` stays silent when the reader is still near the top after a page loads.
+          if (isOnline() && contentOffset.y < PRELOAD_SCREENS * layoutMeasurement.height)
+            history.loadOlder();
+        }}
         keyboardShouldPersistTaps="handled"
         // In a browser, "on-drag" would drop the focus whenever a message arrives.
         keyboardDismissMode={Platform.select({ ios: "interactive", android: "on-drag" })}

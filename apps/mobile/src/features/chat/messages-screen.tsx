@@ -3,6 +3,7 @@ import { router, useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListCell } from "@/components/list-cell";
 import { EmptyState, QueryState } from "@/components/list-states";
 import { Screen } from "@/components/screen";
 import { useNow } from "@/lib/use-now";
@@ -22,6 +23,7 @@ export function MessagesScreen(): ReactNode {
         <FlashList
           data={conversations.data}
           keyExtractor={({ id }) => id}
+          CellRendererComponent={ListCell}
           renderItem={({ item }) => <ConversationRow conversation={item} now={now} />}
           // The list must not scroll along with a row that moves to the top.
           maintainVisibleContentPosition={{ disabled: true }}

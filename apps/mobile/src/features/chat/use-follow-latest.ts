@@ -1,14 +1,14 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import { type RefObject, useEffect, useEffectEvent, useRef, useState } from "react";
 
-import { sizes } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 
 import { isStored, type Line, lineKey } from "./lines";
 
 /** Within this distance the reader counts as being there. */
 const NEAR = 80;
 /** Room left above a long message, for a glimpse of what it answers. */
-const LEAD_IN = sizes.row;
+const LEAD_IN = sizes.row + spacing.md;
 
 type Following = {
   /** False once the reader has scrolled away from the latest message. */
