@@ -1,4 +1,5 @@
-import { formatInZone, limits, wallTimeAt, type Instant } from "@tabletop/domain";
+import { formatInZone, limits, toMillis, type Instant } from "@tabletop/domain";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { translator } from "../../translator";
 import en from "./en.json";
@@ -17,6 +18,8 @@ const t = translator(en);
 
 /** How many of the asker's things an answer lists before "and N more". */
 export const mostListed = 5;
+
+const daysWithoutYear = 180;
 
 /** A text of `en.json`. Every text can quote `{{limits.…}}`; values are inserted as they are. */
 export function say(key: KeysOf<typeof en>, values?: Values): string {
@@ -38,8 +41,8 @@ export function gameName(title: string | null): string {
   return title === null ? say("unavailableListing") : say("title", { title });
 }
 
-/** Weekday, date and time in that zone, with the year unless it is this one. */
+/** Weekday, date and time in that zone, with the year when it is far off. */
 export function timeName(instant: Instant, zone: string, now: number): string {
-  const isThisYear = wallTimeAt(instant, zone).year === wallTimeAt(now, zone).year;
-  return formatInZone(instant, zone, say(isThisYear ? "pattern.time" : "pattern.timeWithYear"));
+  const isNear = toMillis(instant) - now < daysWithoutYear * millisecondsInDay;
+  return formatInZone(instant, zone, say(isNear ? "pattern.time" : "pattern.timeWithYear"));
 }

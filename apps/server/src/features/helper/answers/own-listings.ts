@@ -52,12 +52,16 @@ export const reviewApplications: TopicAnswer = async (context, { askerId }) => {
   const rows = await ownListings(context.db).execute({ askerId });
   const [busiest] = rows;
   if (!busiest) return withoutListings("review-applications");
-  const lines = rows.map(({ title, pendingCount: count }) =>
-    say("review-applications.line", { game: gameName(title), count }),
+  const lines = rows.map((row) =>
+    say("review-applications.line", { game: gameName(row.title), count: row.pendingCount }),
   );
-  const intro = say("review-applications.intro", { count: busiest.total });
+  const count = rows.reduce((waiting, row) => waiting + row.pendingCount, 0);
+  const how = say("review-applications.how");
   return {
-    body: bulleted(intro, lines, busiest.total, say("review-applications.how")),
+    body:
+      count > 0
+        ? bulleted(say("review-applications.intro", { count }), lines, busiest.total, how)
+        : sentences(say("review-applications.noneWaiting"), how),
     buttons: [open("applications", busiest.id), ...(busiest.total > 1 ? [open("myGames")] : [])],
     choices: ["manage-listing", "party-chat"],
   };
