@@ -35,7 +35,7 @@ export type Server = {
   close: () => Promise<void>;
 };
 
-const drainMs = 2_500;
+const drainMs = 2_000;
 const databaseSilenceMs = 10_000;
 
 /** Puts the server together on an up-to-date database, without listening yet. */

@@ -7,7 +7,7 @@ import { comparisonKey, isBlank, isStorable, textLength } from "./text";
 
 const settings = { seed: 11, numRuns: 1_000 };
 const troublemaker = fc.constantFrom(
-  ..." \t\n\0\u0007\u0085\u200b\u202e\u2066\u2800\u3164\ufeff\u0301a🎲",
+  ...Array.from(" \t\n\0\u0007\u0085\u200b\u202e\u2066\u2800\u3164\ufeff\u0301a🎲"),
   "\ud83c",
   "\udfb2",
 );

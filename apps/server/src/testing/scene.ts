@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 
 import { afterAll, beforeAll } from "vitest";
 
-import { setRole } from "../features/moderation/moderator-role";
 import { listingInput, password } from "./community";
 import { mailedTokens } from "./mailbox";
-import { plainPicture } from "./pictures";
+import { signUpModerator } from "./moderator";
+import { pngBlob } from "./pictures";
 import { sheetLink, startSheetSite } from "./sheet-site";
 import { startServer } from "./test-server";
 
@@ -75,7 +75,7 @@ const sampleCalls = {
   forgotPassword: given({ email: "nobody@example.com" }),
   resetPassword: async (scene) => ({ body: { token: await scene.mailedToken("reset-password"), password } }),
   updateMe: given({ bio: "Forever GM" }),
-  setAvatar: async () => ({ body: new Blob([await plainPicture("teal", 8).png().toBuffer()]) }),
+  setAvatar: async () => ({ body: await pngBlob() }),
   getProfile: ({ bystander }) => ({ id: bystander.id }),
   blockUser: ({ bystander }) => ({ id: bystander.id }),
   unblockUser: ({ bystander }) => ({ id: bystander.id }),
@@ -116,10 +116,9 @@ export function stageForTests(settings = {}) {
   beforeAll(async () => {
     sheetSite = await startSheetSite();
     const server = await startServer({ SHEET_SITE_URL: sheetSite.url, ...settings });
-    const people = { nobody: server.as({}) };
-    for (const role of roles.slice(1))
+    const people = { nobody: server.as({}), moderator: await signUpModerator(server) };
+    for (const role of roles.filter((role) => !people[role]))
       people[role] = await server.signUp({ verified: role !== "unverified" });
-    await setRole(server.context.db, people.moderator.email, "moderator");
 
     Object.assign(stage, {
       server,

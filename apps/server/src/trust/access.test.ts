@@ -159,7 +159,7 @@ test("no answer holds another person's address, or any hash", async () => {
     for (const name of reads) {
       const answer = await people[role].api[name](await sampleCall(name, scene)).catch(() => null);
       const text = JSON.stringify(answer).replaceAll(people[role].email, "");
-      expect(text, name).not.toMatch(/@example\.com|argon2|hash/i);
+      expect(text, `${name} as ${role}`).not.toMatch(/@example\.com|argon2|hash/i);
     }
   }
 });

@@ -12,19 +12,21 @@ import { stageForTests } from "../testing/scene";
 const stage = stageForTests();
 
 /** As JSON text, since JavaScript can't stringify all of them. */
+// oxfmt-ignore
 const badJson = [
-  ...["null", "true", "[]", "{}", '""', "-1", "1.5", "1e999", "2147483648", "9007199254740993"],
-  ...['"nul \\u0000 inside"', '"lone \\ud83c half"', '"__proto__"', '"constructor"'],
-  ...['"0000-01-01T00:00:00Z"', '"9999-12-31T23:59:59-23:59"', '"2027-02-30T19:00:00Z"'],
-  ...['{"__proto__":{"role":"moderator"}}', '{"constructor":{"prototype":{}}}'],
-  ...['{"constructor":1,"toString":1,"length":1e9}', '["\\u0000",null]', `"${randomUUID()}"`],
+  "null", "true", "[]", "{}", '""', "-1", "1.5", "1e999", "2147483648", "9007199254740993",
+  '"nul \\u0000 inside"', '"lone \\ud83c half"', '"__proto__"', '"constructor"',
+  '"0000-01-01T00:00:00Z"', '"9999-12-31T23:59:59-23:59"', '"2027-02-30T19:00:00Z"',
+  '{"__proto__":{"role":"moderator"}}', '{"constructor":{"prototype":{}}}',
+  '{"constructor":1,"toString":1,"length":1e9}', '["\\u0000",null]', `"${randomUUID()}"`,
   `"'; drop table users; --%\\\\"`,
   `"${"x".repeat(9_000)}"`,
   "[".repeat(9_000) + "]".repeat(9_000),
 ];
+// oxfmt-ignore
 const badInAddresses = [
-  ...["%00", "%ED%A0%BC", "%", "-1", "1.5", "1e999", "2147483648", "NaN", "__proto__", "%27%5C%25"],
-  ...["0000-01-01T00:00:00Z", "2999-12-31T23:59:59-23:59", "1,,2", "x".repeat(3_000), randomUUID()],
+  "%00", "%ED%A0%BC", "%", "-1", "1.5", "1e999", "2147483648", "NaN", "__proto__", "%27%5C%25",
+  "0000-01-01T00:00:00Z", "2999-12-31T23:59:59-23:59", "1,,2", "x".repeat(3_000), randomUUID(),
 ];
 
 /** The value as JSON text, with each of its parts in turn replaced by `bad`. */
@@ -79,8 +81,8 @@ test.each(routeNames)("%s gives no server error, whatever it is sent", async (na
   for (const call of [...badCalls(name, sample), { ...sample, body: undefined, token: "%00 ÿ" }]) {
     const { status, body } = await rawCall(server, name, { token, ...call });
     const what = JSON.stringify(call).slice(0, 400);
-    expect(status, what).toBeLessThan(500);
-    expect(status < 400 || errorBody.safeParse(body).success, what).toBe(true);
+    expect(status, `sent ${what}`).toBeLessThan(500);
+    expect(status < 400 || errorBody.safeParse(body).success, `sent ${what}`).toBe(true);
   }
 });
 

@@ -6,7 +6,7 @@ import { describe, expect, test } from "vitest";
 
 import { outcome } from "../testing/checks";
 import { freePort, nextWeek, serveProcess } from "../testing/command";
-import { embeddedStorage, scratchFolder } from "../testing/storage";
+import { embeddedStorage, postgresUrl, scratchFolder } from "../testing/storage";
 import { serverForThisTest } from "../testing/test-server";
 
 function logFiles(DATA_DIR) {
@@ -15,38 +15,41 @@ function logFiles(DATA_DIR) {
   return names.map((name) => statSync(path.join(folder, name)));
 }
 
-test("each commit is synced to disk before its ack, and a failed sync is never acknowledged", async () => {
-  const settings = { ...embeddedStorage(), PORT: await freePort() };
-  const [SYNC_LOG, BROKEN_DISK] = ["syncs", "broken"].map((name) =>
-    path.join(scratchFolder(), name),
-  );
-  const preload = fileURLToPath(new URL("../testing/watch-syncs.cjs", import.meta.url));
-  const NODE_OPTIONS = `--require ${JSON.stringify(preload)}`;
-  const server = await serveProcess({ ...settings, NODE_OPTIONS, SYNC_LOG, BROKEN_DISK });
-  const { gm, conversationId } = await server.formParty(1, nextWeek());
-  const socket = await gm.connect();
-  function logSyncs() {
-    const inodes = logFiles(settings.DATA_DIR).map(({ ino }) => String(ino));
-    return readFileSync(SYNC_LOG, "utf8")
-      .split("\n")
-      .filter((ino) => inodes.includes(ino)).length;
-  }
+test.skipIf(postgresUrl)(
+  "each commit is synced to disk before its ack, and a failed sync is never acknowledged",
+  async () => {
+    const settings = { ...embeddedStorage(), PORT: await freePort() };
+    const [SYNC_LOG, BROKEN_DISK] = ["syncs", "broken"].map((name) =>
+      path.join(scratchFolder(), name),
+    );
+    const preload = fileURLToPath(new URL("../testing/watch-syncs.cjs", import.meta.url));
+    const NODE_OPTIONS = `--require ${JSON.stringify(preload)}`;
+    const server = await serveProcess({ ...settings, NODE_OPTIONS, SYNC_LOG, BROKEN_DISK });
+    const { gm, conversationId } = await server.formParty(1, nextWeek());
+    const socket = await gm.connect();
+    function logSyncs() {
+      const inodes = logFiles(settings.DATA_DIR).map(({ ino }) => String(ino));
+      return readFileSync(SYNC_LOG, "utf8")
+        .split("\n")
+        .filter((ino) => inodes.includes(ino)).length;
+    }
 
-  for (let n = 0; n < 40; n++) {
-    const before = logSyncs();
-    await (n % 2 ? gm.post(nextWeek()) : socket.send(conversationId, `${n}`));
-    expect(logSyncs()).toBeGreaterThan(before);
-  }
+    for (let n = 0; n < 40; n++) {
+      const before = logSyncs();
+      await (n % 2 ? gm.post(nextWeek()) : socket.send(conversationId, `${n}`));
+      expect(logSyncs()).toBeGreaterThan(before);
+    }
 
-  writeFileSync(BROKEN_DISK, "");
-  expect(await outcome(gm.post(nextWeek()))).toBe("unreachable");
-  expect(await server.exited).toBe(1);
-  expect(server.output).toContain("The embedded database stopped");
-  await serveProcess(settings);
-  expect((await gm.api.getHistory({ id: conversationId })).items).toHaveLength(20);
-});
+    writeFileSync(BROKEN_DISK, "");
+    expect(await outcome(gm.post(nextWeek()))).toBe("unreachable");
+    expect(await server.exited).toBe(1);
+    expect(server.output).toContain("The embedded database stopped");
+    await serveProcess(settings);
+    expect((await gm.api.getHistory({ id: conversationId })).items).toHaveLength(20);
+  },
+);
 
-test("a failed query does not spoil those after it", async () => {
+test.skipIf(postgresUrl)("a failed query does not spoil those after it", async () => {
   const server = await serverForThisTest(embeddedStorage());
   const { gm, conversationId } = await server.formParty();
   const socket = await gm.connect();
@@ -58,7 +61,7 @@ test("a failed query does not spoil those after it", async () => {
   expect((await gm.api.getFeed()).items).toHaveLength(1);
 });
 
-describe("upkeep", () => {
+describe.skipIf(postgresUrl)("upkeep", () => {
   async function serverWithChurn() {
     const server = await serverForThisTest(embeddedStorage());
     const query = async (text) => (await server.context.db.$client.query(text)).rows[0];

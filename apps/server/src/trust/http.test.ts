@@ -81,9 +81,9 @@ test("the OpenAPI document has every route, with its input, answer and need of a
     const { access, body, upload, query } = routes[name];
     const operation = paths[address.replace(":id", "{id}")][method.toLowerCase()];
     expect(operation.operationId).toBe(name);
-    expect(operation.security.length > 0, name).toBe(access !== "anyone");
-    expect("requestBody" in operation, name).toBe(Boolean(body ?? upload));
-    expect(Object.keys(operation.responses).join(), name).toMatch(/^20[014],default$/);
+    expect(operation.security.length > 0, `route ${name}`).toBe(access !== "anyone");
+    expect("requestBody" in operation, `route ${name}`).toBe(Boolean(body ?? upload));
+    expect(Object.keys(operation.responses).join(), `route ${name}`).toMatch(/^20[014],default$/);
     const inQuery = (operation.parameters ?? []).filter((parameter) => parameter.in === "query");
     expect(inQuery.map((parameter) => parameter.name)).toEqual(Object.keys(query?.shape ?? {}));
   }

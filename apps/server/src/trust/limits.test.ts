@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 
 import { limits } from "@tabletop/domain";
-import { describe, expect, test } from "vitest";
+import { beforeAll, describe, expect, test } from "vitest";
 
 import { users } from "../database/schema";
 import { times, wholeHistory } from "../testing/checks";
@@ -18,14 +18,13 @@ const from = (address) => ({ "x-forwarded-for": address });
 const logInFrom = (server, address, email = "someone@example.com") =>
   rawCall(server, "logIn", { headers: from(address), body: JSON.stringify({ email, password }) });
 
-async function strangers(count) {
-  const rows = times(count, () => ({
-    displayName: "Wren",
-    timezone: "UTC",
-    createdAt: "2027-01-01",
-  }));
-  return stage.server.context.db.insert(users).values(rows).returning();
-}
+const strangerIds = times(61, () => randomUUID());
+beforeAll(async () => {
+  const stranger = { displayName: "Wren", timezone: "UTC", createdAt: "2027-01-01" };
+  await stage.server.context.db
+    .insert(users)
+    .values(strangerIds.map((id) => ({ id, ...stranger })));
+});
 
 describe("rates", () => {
   // oxfmt-ignore
@@ -37,7 +36,7 @@ describe("rates", () => {
     ["forgotPassword", 60, "from one address", () => ({ email: newAddress() })],
     ["createListing", 60, "by one user", () => listingInput],
     ["apply", 60, "by one user", () => ({})],
-    ["openDirect", 60, "by one user", async () => ({ userId: (await strangers(1))[0].id })],
+    ["openDirect", 60, "by one user", (n) => ({ userId: strangerIds[n] })],
     ["createReport", 30, "by one user", (n) => ({ targetType: "user", targetId: stage.people.gm.id, reason: `${n}` })],
     ["syncCharacter", 30, "by one user", () => ({ url: "https://ddb.ac/characters/1" })],
     ["setAvatar", 30, "by one user", () => "not a picture"],
@@ -46,8 +45,8 @@ describe("rates", () => {
     const { id } = await people.gm.post();
     const { token } = await server.signUp();
     const headers = from(`10.0.${name.length}.${allowed}`);
-    const call = async (n) =>
-      rawCall(server, name, { token, id, headers, body: JSON.stringify(await bodyOf(n)) });
+    const call = (n) =>
+      rawCall(server, name, { token, id, headers, body: JSON.stringify(bodyOf(n)) });
 
     for (let n = 0; n < allowed; n++) expect((await call(n)).status).toBeLessThan(429);
     const refusal = await call(allowed);

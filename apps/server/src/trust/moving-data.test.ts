@@ -7,7 +7,7 @@ import { describe, expect, test } from "vitest";
 import { migratePostgres } from "../database/database";
 import { times, wholeHistory } from "../testing/checks";
 import { runCommand } from "../testing/command";
-import { plainPicture } from "../testing/pictures";
+import { pngBlob } from "../testing/pictures";
 import { runSql } from "../testing/run-sql";
 import { embeddedStorage, postgresStorage, postgresUrl, scratchFolder } from "../testing/storage";
 import { serverForThisTest } from "../testing/test-server";
@@ -18,8 +18,7 @@ const awkwardText = 'NULL, "quotes", (parens), {braces}, back\\slash,\nnew line,
 async function installation(storage) {
   const server = await serverForThisTest(storage);
   const { gm, conversationId } = await server.formParty(2, { tones: ['a "b", {c}', "null"] });
-  const picture = plainPicture("teal", 8);
-  await gm.api.setAvatar({ body: new Blob([await picture.png().toBuffer()]) });
+  await gm.api.setAvatar({ body: await pngBlob() });
   await gm.api.createCharacter({ body: { name: "Ysolde", stats: { str: 9 } } });
   const { send } = await gm.connect();
   await Promise.all(times(1_100, () => send(conversationId, awkwardText)));

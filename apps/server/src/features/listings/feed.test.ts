@@ -24,7 +24,7 @@ function corner() {
   return {
     post,
     feed: (query) => viewer.api.getFeed({ query: { platform, ...query } }),
-    async postMany(count) {
+    postMany: async (count) => {
       const newestFirst = [];
       for (let n = 0; n < count; n++) newestFirst.unshift(await post());
       return newestFirst;
