@@ -127,6 +127,15 @@ describe("from a sheet", () => {
     expect(app.callsTo("createCharacter")).toMatchObject([{ body: { name: "Harvey" } }]);
   });
 
+  test("a private sheet leaves a character entered by hand as it is", async () => {
+    const held = sampleCharacter(me);
+    await renderEditor({ held, synced: () => ({ ...held, syncStatus: "private" }) });
+    await fill("Sheet link", link);
+    await press("Sync");
+    expect(screen.getByText("Your profile still shows what you entered.")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue(held.name);
+  });
+
   test("a failure keeps the earlier details", async () => {
     const held = linked({ lastSyncedAt: "2027-01-02T10:00:00.000Z" });
     await renderEditor({ held, synced: () => ({ ...held, syncStatus: "failed" }) });
@@ -139,7 +148,7 @@ describe("from a sheet", () => {
   test("offline, Sync is disabled with the reason", async () => {
     const app = await renderEditor();
     app.routes.reachable = false;
-    act(() => setOnline(false));
+    await act(async () => setOnline(false));
     expect(syncButton()).toBeDisabled();
     expect(screen.getByText(/Syncing needs a connection/)).toBeOnTheScreen();
   });

@@ -86,7 +86,8 @@ function Outcome({ character }: { character: Character }): ReactNode {
   const { t } = useTranslation("characters");
   const zone = useViewerZone();
   const { syncStatus, lastSyncedAt } = character;
-  const failure = awaitsFirstSync(character) ? "failedFirst" : "failed";
+  const unseen = awaitsFirstSync(character);
+  const failure = unseen ? "failedFirst" : "failed";
   return (
     <Banner
       tone={syncStatus === "ok" ? "success" : "warning"}
@@ -94,7 +95,7 @@ function Outcome({ character }: { character: Character }): ReactNode {
       message={
         lastSyncedAt
           ? t("sync.last", { time: formatInZone(lastSyncedAt, zone, t("sync.timePattern")) })
-          : t("sync.onlyYou")
+          : t(unseen ? "sync.onlyYou" : "sync.stillManual")
       }
     />
   );

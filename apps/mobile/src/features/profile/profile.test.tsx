@@ -119,7 +119,7 @@ describe("one's own profile", () => {
     const frame = sampleFrame();
     const app = await renderApp("/profile");
     app.routes.handlers.listMyFrames = () => ({ items: [frame] });
-    act(() => app.socket.emit("account:update"));
+    await act(async () => app.socket.emit("account:update"));
     await pass(10);
 
     await press("Golden Laurel", "radio");

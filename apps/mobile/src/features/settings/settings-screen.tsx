@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "@/components/badge";
 import { Card } from "@/components/card";
 import { ListRow } from "@/components/list-row";
 import { ScrollScreen } from "@/components/screen";
@@ -41,8 +40,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon="envelopeSimple"
           title={email}
-          subtitle={t("account.private")}
-          trailing={!emailVerified && <Badge tone="warning" label={t("account.unverified")} />}
+          subtitle={t(emailVerified ? "account.private" : "account.unverified")}
         />
         <ListRow icon="signOut" title={t("account.logOut")} trailing={false} onPress={logOut} />
         <ListRow danger icon="trash" title={t("delete.open")} onPress={() => setDeleting(true)} />
