@@ -1,7 +1,6 @@
 import { zoneNames } from "@tabletop/domain";
 
-import { zone } from "@/locales/en/settings.json";
-
+import { zone } from "../../locales/en/settings.json";
 import { clockIn, searchZones } from "./zone-search";
 
 const zonesFor = (text) => searchZones(text).map((choice) => choice.zone);

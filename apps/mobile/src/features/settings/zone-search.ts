@@ -1,6 +1,6 @@
 import { comparisonKey, formatInZone, zoneLabel, zoneName, zoneNames } from "@tabletop/domain";
 
-import { i18n } from "@/lib/i18n";
+import { i18n } from "../../lib/i18n";
 
 export type ZoneChoice = { zone: string; city: string; region: string };
 
