@@ -1,4 +1,5 @@
 import { zoneNames } from "@tabletop/domain";
+import { expect, test } from "vitest";
 
 import { zone } from "../../locales/en/settings.json";
 import { clockIn, searchZones } from "./zone-search";
