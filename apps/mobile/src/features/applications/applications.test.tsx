@@ -35,7 +35,7 @@ describe("a GM", () => {
 
     const player = sampleUser({ displayName: "Osric" });
     app.world.applications.unshift(sampleApplication({ listing, player }));
-    act(() => app.socket.emit("application:update", { listingId: listing.id }));
+    await act(async () => app.socket.emit("application:update", { listingId: listing.id }));
     expect(await screen.findByText(/All seats are taken/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Accept" })).toBeDisabled();
 
@@ -80,7 +80,7 @@ describe("a player", () => {
     expect(await screen.findByRole("button", { name: "Withdraw" })).toBeOnTheScreen();
 
     Object.assign(mine, { status: "accepted", conversationId: "party" });
-    act(() => app.socket.restore());
+    await act(async () => app.socket.restore());
     expect(await screen.findByRole("button", { name: "Party chat" })).toBeOnTheScreen();
     await press("Leave party");
     await press("Leave the party");

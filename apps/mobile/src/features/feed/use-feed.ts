@@ -12,6 +12,7 @@ import { keys } from "@/features/listings/query-keys";
 import { api } from "@/lib/api";
 import { firstPages } from "@/lib/cache-snapshot";
 import { useCurrentUser } from "@/lib/current-user";
+import { isRefusal } from "@/lib/errors";
 import { queryClient } from "@/lib/query-client";
 import { useSocketEvent } from "@/lib/socket";
 
@@ -26,7 +27,12 @@ function isShort({ state }: { state: { data: unknown } }): boolean {
 
 function renewStaleFeed(): void {
   void queryClient.refetchQueries(
-    { queryKey: keys.feeds, type: "active", stale: true, predicate: isShort },
+    {
+      queryKey: keys.feeds,
+      type: "active",
+      stale: true,
+      predicate: (feed) => isShort(feed) && !isRefusal(feed.state.error),
+    },
     { cancelRefetch: false },
   );
 }

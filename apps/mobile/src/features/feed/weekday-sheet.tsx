@@ -1,3 +1,4 @@
+import { zoneLabel } from "@tabletop/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +7,6 @@ import { SelectableChip } from "@/components/chip";
 import { Sheet } from "@/components/sheet";
 import { Text } from "@/components/text";
 import { ChipGroup } from "@/features/listings/chip-group";
-import { zoneLabel } from "@/features/listings/session-facts";
 import { useViewerZone } from "@/lib/current-user";
 
 import { weekdayName, weekdays, withWeekdayToggled } from "./filter-facts";

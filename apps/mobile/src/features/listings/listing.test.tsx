@@ -83,7 +83,9 @@ describe("a listing", () => {
     expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
 
     app.world.listings.pop();
-    act(() => app.socket.emit("listing:hidden", { listingId: listing.id, hidden: true }));
+    await act(async () =>
+      app.socket.emit("listing:hidden", { listingId: listing.id, hidden: true }),
+    );
     expect(await screen.findByText("This listing is no longer available")).toBeOnTheScreen();
   });
 

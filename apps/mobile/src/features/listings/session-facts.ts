@@ -26,7 +26,3 @@ export function shortDate(instant: Instant, zone: string, now: number): string {
   const thisYear = wallTimeAt(instant, zone).year === wallTimeAt(now, zone).year;
   return formatInZone(instant, zone, thisYear ? "d MMM" : "d MMM yyyy");
 }
-
-export function zoneLabel(zone: string): string {
-  return zone.replaceAll("_", " ");
-}

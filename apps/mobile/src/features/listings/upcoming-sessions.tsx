@@ -1,4 +1,4 @@
-import { type ListingDetail, sessionEnd } from "@tabletop/domain";
+import { type ListingDetail, sessionEnd, zoneLabel } from "@tabletop/domain";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,7 +10,7 @@ import { Text } from "@/components/text";
 import { useViewerZone } from "@/lib/current-user";
 import { useNow } from "@/lib/use-now";
 
-import { weekdayAndTime, zoneLabel } from "./session-facts";
+import { weekdayAndTime } from "./session-facts";
 import { SessionTime } from "./session-time";
 
 const SHOWN_AT_FIRST = 3;

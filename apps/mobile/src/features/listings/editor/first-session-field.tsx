@@ -1,3 +1,4 @@
+import { zoneLabel } from "@tabletop/domain";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,7 +7,6 @@ import { Field } from "@/components/field";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 
-import { zoneLabel } from "../session-facts";
 import { ClockInput } from "./clock-input";
 
 type Props = {
