@@ -47,7 +47,9 @@ export function useFollowLatest(
     const start = startOfLatest();
     const end = Math.max(0, contentHeight - height);
     const hasReadOn = offset > start + LEAD_IN + NEAR;
-    list.current?.scrollToOffset({ offset: hasReadOn ? end : Math.min(start, end) });
+    // Noted here, because the list does not report every scroll that it makes itself.
+    view.current.offset = hasReadOn ? end : Math.min(start, end);
+    list.current?.scrollToOffset({ offset: view.current.offset });
   }
 
   function jumpToLatest(): void {
