@@ -10,14 +10,6 @@ import { startServerProcess } from "./server-process";
 export const startOfTests = "2027-01-06T12:00:00Z";
 export const moderatorEmail = "moderator@example.com";
 
-/** Playwright's `Date` returns plain dates from `super()`, which would strip a `TZDate` of its zone. */
-function allowDateSubclasses() {
-  globalThis.Date = new Proxy(Date, {
-    construct: (Clock, parts, { prototype }) =>
-      Object.setPrototypeOf(new Clock(...parts), prototype),
-  });
-}
-
 /** A server of its own, its people (see `community`) and their phones, all on one pinned clock. */
 export async function createWorld(browser, settings) {
   const DATA_DIR = mkdtempSync(path.join(tmpdir(), "tabletop-e2e-"));
@@ -50,7 +42,6 @@ export async function createWorld(browser, settings) {
       phones.push(phone);
       phone.on("weberror", (failure) => pageErrors.push(failure.error()));
       await phone.clock.install({ time: server.now() });
-      await phone.addInitScript(allowDateSubclasses);
       const page = await phone.newPage();
       await page.goto(`/app${screen}`);
       return page;

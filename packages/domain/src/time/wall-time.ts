@@ -1,5 +1,4 @@
-import { TZDate } from "@date-fns/tz";
-import { millisecondsInDay } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { format } from "date-fns/format";
 
 import { zoneOffset } from "./zone-rules";
@@ -69,7 +68,20 @@ export function dayShift(session: Instant, gmZone: string, viewerZone: string): 
   return dayNumber(session, viewerZone) - dayNumber(session, gmZone);
 }
 
-/** Formats with a date-fns pattern, such as `EEEE HH:mm`. */
+/**
+ * Formats with a date-fns pattern such as `EEEE HH:mm`; week numbers are not supported. `TZDate`
+ * would do, but loses its zone wherever `Date` is replaced by a fake.
+ */
 export function formatInZone(instant: Instant, zone: string, pattern: string): string {
-  return format(new TZDate(toMillis(instant), zone), pattern);
+  const reading = clockReading(instant, zone);
+  const zoned = Object.assign(new Date(instant), {
+    getFullYear: () => reading.getUTCFullYear(),
+    getMonth: () => reading.getUTCMonth(),
+    getDate: () => reading.getUTCDate(),
+    getDay: () => reading.getUTCDay(),
+    getHours: () => reading.getUTCHours(),
+    getMinutes: () => reading.getUTCMinutes(),
+    getTimezoneOffset: () => (toMillis(instant) - reading.getTime()) / millisecondsInMinute,
+  });
+  return format(zoned, pattern, { in: () => zoned });
 }

@@ -1,6 +1,6 @@
 import { tzOffset } from "@date-fns/tz";
 import type { DateTimeFormat } from "@formatjs/intl-datetimeformat";
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInMinute, millisecondsInWeek } from "date-fns/constants";
 
 import { hostZone } from "./host-zone";
 import "./install-zone-rules";
@@ -31,9 +31,25 @@ export function zoneNames(): string[] {
   return [...places.sort(), "UTC"];
 }
 
+function lookUpOffset(zone: string, instant: number): number {
+  return Math.round(tzOffset(zone, new Date(instant)) * millisecondsInMinute);
+}
+
+const offsetsAtWeekStart = new Map<string, number>();
+
+function offsetAtWeekStart(zone: string, week: number): number {
+  const key = `${zone} ${week}`;
+  const offset = offsetsAtWeekStart.get(key) ?? lookUpOffset(zone, week * millisecondsInWeek);
+  offsetsAtWeekStart.set(key, offset);
+  return offset;
+}
+
 /** Milliseconds by which the zone's clocks are ahead of UTC at that instant. */
 export function zoneOffset(zone: string, instant: number): number {
-  return Math.round(tzOffset(zone, new Date(instant)) * millisecondsInMinute);
+  // A look-up is slow, and no zone changes its clocks and back within one week.
+  const week = Math.floor(instant / millisecondsInWeek);
+  const offset = offsetAtWeekStart(zone, week);
+  return offset === offsetAtWeekStart(zone, week + 1) ? offset : lookUpOffset(zone, instant);
 }
 
 shippedRules.__setDefaultTimeZone(zoneName(hostZone) ?? "UTC");
