@@ -47,6 +47,8 @@ test("a search is read from its start, and its cards can be applied to until hid
 
   await (await world.moderator()).api.hideListing({ id: listings[2].id });
   await expect(chat.getByText("Dead Gods")).toHaveCount(0);
+  await say(page, "frame");
+  await expect(chat.getByText(/moderator/i)).toBeInViewport();
   await chat.getByRole("button", { name: /See all/ }).click();
   await expect(page.getByText(/D&D 5e · horror/)).toBeVisible();
   await expect(page.getByRole("heading", { name: "Feed" })).toBeVisible();

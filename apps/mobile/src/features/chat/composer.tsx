@@ -70,7 +70,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
           style={[
             controlStyles.box,
             styles.box,
-            focused && controlStyles.focused,
+            focused && !problem && controlStyles.focused,
             !!problem && controlStyles.invalid,
           ]}
         >

@@ -66,13 +66,13 @@ export function ConversationRow({ conversation, now }: Props): ReactNode {
             </Text>
             {partner && <RoleBadge user={partner} />}
           </Row>
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" style={styles.whole}>
             {time}
           </Text>
         </Row>
         <Row>
           {flag && (
-            <Text variant="smallStrong" color={flag.color}>
+            <Text variant="smallStrong" color={flag.color} style={styles.whole}>
               {flag.label}
             </Text>
           )}
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
   pinned: { backgroundColor: colors.card },
   title: { flexShrink: 1 },
   preview: { flex: 1 },
+  whole: { flexShrink: 0 },
   count: {
     minWidth: sizes.icon.md,
     paddingHorizontal: spacing.xs,

@@ -10,6 +10,7 @@ import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { spacing } from "@/constants/theme";
 import { refreshSessionQuietly } from "@/lib/api";
+import { useOnline } from "@/lib/connectivity";
 import { getSocket } from "@/lib/socket";
 
 import { useChat } from "./chat-provider";
@@ -20,6 +21,7 @@ export function DeliveryNote({ unsent }: { unsent: Unsent }): ReactNode {
   const { t } = useTranslation("chat");
   const { outbox } = useChat();
   const stalled = useStore(outbox.store, (state) => state.stalled);
+  const online = useOnline();
   const warning = <Icon name="warningCircle" size="sm" color="danger" weight="fill" />;
 
   function retry(): void {
@@ -44,7 +46,7 @@ export function DeliveryNote({ unsent }: { unsent: Unsent }): ReactNode {
       </Row>
     );
   }
-  if (!stalled) return null;
+  if (online && !stalled) return null;
   return (
     <Touchable onPress={retry} style={styles.retry}>
       {warning}

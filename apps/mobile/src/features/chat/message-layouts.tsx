@@ -92,7 +92,7 @@ export function BubbleLayout(props: Props): ReactNode {
 
 function Time({ label }: { label: string }): ReactNode {
   return (
-    <Text variant="caption" color="secondary">
+    <Text variant="caption" color="secondary" style={styles.time}>
       {label}
     </Text>
   );
@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
   tight: { gap: 0 },
   bounded: { maxWidth: "100%" },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
   bubble: {
     maxWidth: "82%",
     paddingHorizontal: spacing.md,

@@ -7,14 +7,17 @@ import { isStored, type Line, lineKey } from "./lines";
 
 /** Within this distance the reader counts as being there. */
 const NEAR = 80;
+const ROUNDING = 2;
 /** Room left above a long message, for a glimpse of what it answers. */
 const LEAD_IN = sizes.row + spacing.md;
+/** For this long after a change, scrolling is the list measuring its rows and not the reader. */
+const SETTLING_MS = 300;
 
 type Following = {
   /** False once the reader has scrolled away from the latest message. */
   isFollowing: boolean;
   jumpToLatest: () => void;
-  listProps: Pick<FlashListProps<Line>, "onScroll" | "onLayout" | "onContentSizeChange" | "onLoad">;
+  listProps: Partial<FlashListProps<Line>>;
 };
 
 /**
@@ -27,8 +30,19 @@ export function useFollowLatest(
   userId: string,
 ): Following {
   const [isFollowing, setIsFollowing] = useState(true);
-  const view = useRef({ following: true, offset: 0, height: 0, contentHeight: 0 });
+  const view = useRef({
+    following: true,
+    height: 0,
+    contentHeight: 0,
+    /** Where the list is held; null once the reader moves it. */
+    heldAt: 0 as number | null,
+    settlingUntil: 0,
+    /** The long message that the reader has read down through. */
+    readThrough: "",
+  });
   const latest = lines.at(-1);
+  const latestKey = latest ? lineKey(latest) : "";
+  const isJustWritten = !!latest && !isStored(latest);
 
   function setFollowing(following: boolean): void {
     view.current.following = following;
@@ -38,18 +52,20 @@ export function useFollowLatest(
   function startOfLatest(): number {
     const layout = list.current?.getLayout(lines.length - 1);
     if (!list.current || !layout || latest?.sender.id === userId) return Infinity;
-    return layout.y + list.current.getFirstItemOffset() - LEAD_IN;
+    return Math.max(0, layout.y + list.current.getFirstItemOffset() - LEAD_IN);
+  }
+
+  function hold(offset: number): void {
+    view.current.heldAt = offset;
+    list.current?.scrollToOffset({ offset });
   }
 
   function settle(): void {
-    const { following, offset, height, contentHeight } = view.current;
+    const { following, height, contentHeight, readThrough } = view.current;
     if (!following || !height || !contentHeight) return;
-    const start = startOfLatest();
     const end = Math.max(0, contentHeight - height);
-    const hasReadOn = offset > start + LEAD_IN + NEAR;
-    // Noted here, because the list does not report every scroll that it makes itself.
-    view.current.offset = hasReadOn ? end : Math.min(start, end);
-    list.current?.scrollToOffset({ offset: view.current.offset });
+    view.current.settlingUntil = performance.now() + SETTLING_MS;
+    hold(readThrough === latestKey ? end : Math.min(startOfLatest(), end));
   }
 
   function jumpToLatest(): void {
@@ -57,33 +73,40 @@ export function useFollowLatest(
     settle();
   }
 
-  const justWritten = latest && !isStored(latest) ? lineKey(latest) : undefined;
-  const showOwnMessage = useEffectEvent(jumpToLatest);
-  useEffect(() => {
-    if (justWritten) showOwnMessage();
-  }, [justWritten]);
+  function yieldToReader(): void {
+    view.current.settlingUntil = 0;
+  }
+
+  const showLatest = useEffectEvent(() => (isJustWritten ? jumpToLatest() : settle()));
+  useEffect(() => showLatest(), [latestKey]);
 
   return {
     isFollowing,
     jumpToLatest,
     listProps: {
       onLoad: settle,
+      onScrollBeginDrag: yieldToReader,
+      onTouchMove: yieldToReader,
       onLayout({ nativeEvent: { layout } }) {
         view.current.height = layout.height;
         settle();
       },
       onContentSizeChange(_width, contentHeight) {
         view.current.contentHeight = contentHeight;
-        settle();
+        if (view.current.heldAt !== null) settle();
       },
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        const { heldAt, settlingUntil } = view.current;
         const offset = contentOffset.y;
-        const end = contentSize.height - layoutMeasurement.height;
+        const end = Math.max(0, contentSize.height - layoutMeasurement.height);
+        if (heldAt !== null) {
+          if (Math.abs(offset - Math.min(heldAt, end)) < ROUNDING) return;
+          if (performance.now() < settlingUntil) return hold(heldAt);
+        }
         const start = startOfLatest();
-        const movedUp = offset < view.current.offset;
-        view.current.offset = offset;
-        if (end - offset < NEAR || Math.abs(start - offset) < LEAD_IN + NEAR) setFollowing(true);
-        else if (movedUp || offset > start) setFollowing(false);
+        view.current.heldAt = Math.abs(end - offset) < ROUNDING ? offset : null;
+        view.current.readThrough = offset > start ? latestKey : "";
+        setFollowing(end - offset < NEAR || Math.abs(start - offset) < NEAR);
       },
     },
   };
