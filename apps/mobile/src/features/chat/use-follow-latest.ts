@@ -17,7 +17,8 @@ type Following = {
   /** False once the reader has scrolled away from the latest message. */
   isFollowing: boolean;
   jumpToLatest: () => void;
-  listProps: Partial<FlashListProps<Line>>;
+  /** Only a browser calls `onWheel`. */
+  listProps: Partial<FlashListProps<Line>> & { onWheel: () => void };
 };
 
 /**
@@ -74,7 +75,7 @@ export function useFollowLatest(
   }
 
   function yieldToReader(): void {
-    view.current.settlingUntil = 0;
+    view.current.heldAt = null;
   }
 
   const showLatest = useEffectEvent(() => (isJustWritten ? jumpToLatest() : settle()));
@@ -87,6 +88,7 @@ export function useFollowLatest(
       onLoad: settle,
       onScrollBeginDrag: yieldToReader,
       onTouchMove: yieldToReader,
+      onWheel: yieldToReader,
       onLayout({ nativeEvent: { layout } }) {
         view.current.height = layout.height;
         settle();
@@ -96,16 +98,19 @@ export function useFollowLatest(
         if (view.current.heldAt !== null) settle();
       },
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        const { heldAt, settlingUntil } = view.current;
+        const { heldAt, settlingUntil, contentHeight } = view.current;
+        // The list is still finding its first position.
+        if (!settlingUntil) return;
         const offset = contentOffset.y;
         const end = Math.max(0, contentSize.height - layoutMeasurement.height);
         if (heldAt !== null) {
           if (Math.abs(offset - Math.min(heldAt, end)) < ROUNDING) return;
-          if (performance.now() < settlingUntil) return hold(heldAt);
+          const isResizing = Math.abs(contentSize.height - contentHeight) > ROUNDING;
+          if (isResizing || performance.now() < settlingUntil) return hold(heldAt);
         }
         const start = startOfLatest();
         view.current.heldAt = Math.abs(end - offset) < ROUNDING ? offset : null;
-        view.current.readThrough = offset > start ? latestKey : "";
+        view.current.readThrough = offset > start + NEAR ? latestKey : "";
         setFollowing(end - offset < NEAR || Math.abs(start - offset) < NEAR);
       },
     },
