@@ -4,6 +4,7 @@ import pg from "pg";
 
 import { OperatorError, unusableSetting } from "../operator-error";
 import { sessionSetup, type Engine } from "./engine";
+import { PreparingClient } from "./preparing-client";
 
 /** `pg`'s own query timeout leaves the connection in use, and would not cover a listening one. */
 function impatientSocket(silenceMs: number): Socket {
@@ -22,6 +23,7 @@ async function checkUsable(pool: pg.Pool): Promise<void> {
 /** A connection that is silent for `silenceMs` counts as lost; 0 waits for ever. */
 export async function openPostgres(connectionString: string, silenceMs = 0): Promise<Engine> {
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString,
     stream: () => impatientSocket(silenceMs),
     connectionTimeoutMillis: 5_000,

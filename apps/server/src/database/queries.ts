@@ -1,11 +1,16 @@
 import { ApiError } from "@tabletop/domain";
-import { sql, type SQL } from "drizzle-orm";
+import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Db } from "./database";
 
 /** A correlated subquery as a selected field. Drizzle would drop the table names from a bare one. */
 export function subquery<Value>(query: SQL): SQL<Value> {
   return sql<Value>`(${query})`;
+}
+
+/** Unlike `inArray`, one query text however many ids there are, and so one prepared statement. */
+export function isAnyOf(column: SQLWrapper, ids: string[] | SQLWrapper): SQL {
+  return sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids})`;
 }
 
 /** The first row, or `not_found`. */

@@ -3,7 +3,7 @@ import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { and, eq, getTableColumns, gt, lte, sql } from "drizzle-orm";
 
 import { nowIso, type Context } from "../../context";
-import { preparedOnce } from "../../database/queries";
+import { isAnyOf, preparedOnce } from "../../database/queries";
 import { logins, mailedTokens, users } from "../../database/schema";
 import type { Viewer } from "../../http/handlers";
 import { hashToken, newToken } from "../../secret-tokens";
@@ -73,12 +73,7 @@ export async function endedLogins(context: Context, loginIds: string[]): Promise
   const live = await context.db
     .select({ id: logins.id })
     .from(logins)
-    .where(
-      and(
-        sql`${logins.id} = any(${sql.param(loginIds)})`,
-        gt(logins.lastUsedAt, lapsedBefore(context)),
-      ),
-    );
+    .where(and(isAnyOf(logins.id, loginIds), gt(logins.lastUsedAt, lapsedBefore(context))));
   const liveIds = new Set(live.map(({ id }) => id));
   return loginIds.filter((id) => !liveIds.has(id));
 }

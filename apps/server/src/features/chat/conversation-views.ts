@@ -1,8 +1,8 @@
 import { pinnedThenLatest, type Conversation, type PublicUser } from "@tabletop/domain";
-import { and, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { subquery } from "../../database/queries";
+import { isAnyOf, subquery } from "../../database/queries";
 import { conversations, listings, memberships, messages } from "../../database/schema";
 import { isBlocked } from "../users/blocks";
 import { botId, publicUserOf } from "../users/public-user";
@@ -45,7 +45,7 @@ export async function conversationViews(
     .where(and(eq(memberships.userId, viewerId), where));
 
   const lastIds = rows.map((row) => row.lastMessageId).filter((id) => id !== null);
-  const lastMessages = await findMessages(context, viewerId, inArray(messages.id, lastIds));
+  const lastMessages = await findMessages(context, viewerId, isAnyOf(messages.id, lastIds));
   const lastByConversation = new Map(
     lastMessages.map((message) => [message.conversationId, message]),
   );

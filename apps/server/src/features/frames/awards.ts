@@ -1,7 +1,8 @@
 import type { FrameAward } from "@tabletop/domain";
-import { and, eq, getTableColumns, inArray, isNull, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, isNull, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
+import { isAnyOf } from "../../database/queries";
 import { frameAwards, frames } from "../../database/schema";
 
 /** The awards that match `where`, oldest first. */
@@ -17,6 +18,6 @@ export function awardViews(context: Context, where: SQL | undefined): Promise<Fr
 export function heldAwards(context: Context, userIds: string[]): Promise<FrameAward[]> {
   return awardViews(
     context,
-    and(inArray(frameAwards.userId, userIds), isNull(frameAwards.revokedAt)),
+    and(isAnyOf(frameAwards.userId, userIds), isNull(frameAwards.revokedAt)),
   );
 }

@@ -8,9 +8,11 @@ import {
   type FeedQuery,
   type User,
 } from "@tabletop/domain";
-import { and, arrayContains, desc, eq, gte, lt, lte, sql, type SQL } from "drizzle-orm";
+import { and, arrayContains, desc, eq, gte, lt, lte, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
+import { plannedEachTime } from "../../database/preparing-client";
+import { isAnyOf } from "../../database/queries";
 import { isInFeed, listings } from "../../database/schema";
 import { isPresent } from "../users/public-user";
 import { listingCards, type ListingCard } from "./listing-cards";
@@ -41,7 +43,7 @@ export async function searchListings(
 ): Promise<ListingCard[]> {
   await moveSessionsOn(context);
   // Ids first, so that cards are not built for the rows that the offset skips.
-  const ids = context.db
+  const hits = await context.db
     .select({ id: listings.id })
     .from(listings)
     .where(
@@ -54,8 +56,12 @@ export async function searchListings(
     )
     .orderBy(desc(listings.position))
     .limit(limit)
-    .offset(offset);
-  return listingCards(context, searcher.id, sql`${listings.id} = any(array${ids})`);
+    .offset(offset)
+    .prepare(plannedEachTime)
+    .execute();
+  if (hits.length === 0) return [];
+  const ids = hits.map(({ id }) => id);
+  return listingCards(context, searcher.id, isAnyOf(listings.id, ids));
 }
 
 /** `asOf` is the position of the newest listing to include, so later posts can't shift the pages. */

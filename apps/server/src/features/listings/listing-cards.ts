@@ -4,7 +4,6 @@ import {
   desc,
   eq,
   getTableColumns,
-  inArray,
   isNull,
   not,
   or,
@@ -14,7 +13,7 @@ import {
 } from "drizzle-orm";
 
 import { nowIso, type Context } from "../../context";
-import { subquery } from "../../database/queries";
+import { isAnyOf, subquery } from "../../database/queries";
 import { listings } from "../../database/schema";
 import { isPresent, publicUserOf } from "../users/public-user";
 
@@ -72,7 +71,7 @@ export async function listingCardsById(
 ): Promise<Map<string, Listing>> {
   const cards =
     ids.length > 0
-      ? await listingCards(context, viewerId, inArray(listings.id, [...new Set(ids)]))
+      ? await listingCards(context, viewerId, isAnyOf(listings.id, [...new Set(ids)]))
       : [];
   return new Map(cards.map((card) => [card.id, card]));
 }

@@ -2,7 +2,7 @@ import { limits, viewerZone, type FeedFilters, type Listing } from "@tabletop/do
 import { and, eq, ne, not, notExists, sql } from "drizzle-orm";
 
 import type { Context } from "../../../context";
-import { preparedOnce } from "../../../database/queries";
+import { isAnyOf, preparedOnce } from "../../../database/queries";
 import { applications, listings } from "../../../database/schema";
 import { searchListings } from "../../listings/feed";
 import { isBlocked } from "../../users/blocks";
@@ -41,7 +41,7 @@ const newToAsker = preparedOnce((db) => {
     .from(listings)
     .where(
       and(
-        sql`${listings.id} = any(${sql.placeholder("ids")})`,
+        isAnyOf(listings.id, sql.placeholder("ids")),
         ne(listings.gmId, asker),
         notExists(application),
         not(isBlocked(asker, listings.gmId)),
