@@ -165,6 +165,9 @@ test("history pages upward in place with few rows mounted, and a pill counts new
   const older = page.getByRole("button", { name: "Load earlier messages" });
   await expect(async () => {
     await scrollUp(2000);
+    await expect(page.getByRole("button", { name: "Jump to latest" })).toBeVisible({
+      timeout: 500,
+    });
     await expect(older).toBeInViewport({ ratio: 1, timeout: 500 });
   }).toPass();
   const top = async () => Math.round((await lineOf(page, "line 160").boundingBox()).y);

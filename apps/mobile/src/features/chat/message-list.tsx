@@ -30,7 +30,7 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
   const history = useChat().history(id);
   const today = dayStart(useNow(), useViewerZone());
   const list = useRef<FlashListRef<Line>>(null);
-  const { isFollowing, jumpToLatest, listProps } = useFollowLatest(list, lines, me.id);
+  const { isFollowing, jumpToLatest, listKey, listProps } = useFollowLatest(list, lines, me.id);
   const [chosen, setChosen] = useState<Message | null>(null);
   const [onOpening] = useState(conversation);
 
@@ -53,6 +53,7 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
       style={styles.fill}
     >
       <FlashList
+        key={listKey}
         ref={list}
         {...listProps}
         data={lines}

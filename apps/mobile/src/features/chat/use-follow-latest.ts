@@ -7,6 +7,7 @@ import { isStored, type Line, lineKey } from "./lines";
 
 /** Within this distance the reader counts as being there. */
 const NEAR = 80;
+const FAR_SCREENS = 4;
 const ROUNDING = 2;
 /** Room left above a long message, for a glimpse of what it answers. */
 const LEAD_IN = sizes.row + spacing.md;
@@ -17,6 +18,7 @@ type Following = {
   /** False once the reader has scrolled away from the latest message. */
   isFollowing: boolean;
   jumpToLatest: () => void;
+  listKey: number;
   /** Only a browser calls `onWheel`. */
   listProps: Partial<FlashListProps<Line>> & { onWheel: () => void };
 };
@@ -31,6 +33,7 @@ export function useFollowLatest(
   userId: string,
 ): Following {
   const [isFollowing, setIsFollowing] = useState(true);
+  const [listKey, setListKey] = useState(0);
   const view = useRef({
     following: true,
     height: 0,
@@ -70,8 +73,14 @@ export function useFollowLatest(
   }
 
   function jumpToLatest(): void {
+    const { height, contentHeight } = view.current;
+    const distance = contentHeight - (list.current?.getAbsoluteLastScrollOffset() ?? 0);
+    const isFar = !view.current.following && distance > FAR_SCREENS * height;
     setFollowing(true);
-    settle();
+    if (!isFar) return settle();
+    // Scrolling past unmeasured rows lands short, while a new list opens at its end.
+    Object.assign(view.current, { contentHeight: 0, heldAt: 0, settlingUntil: 0 });
+    setListKey(listKey + 1);
   }
 
   function yieldToReader(): void {
@@ -84,6 +93,7 @@ export function useFollowLatest(
   return {
     isFollowing,
     jumpToLatest,
+    listKey,
     listProps: {
       onLoad: settle,
       onScrollBeginDrag: yieldToReader,
