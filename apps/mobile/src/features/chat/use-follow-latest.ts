@@ -88,6 +88,7 @@ export function useFollowLatest(
   }
 
   const showLatest = useEffectEvent(() => (isJustWritten ? jumpToLatest() : settle()));
+  // oxlint-disable-next-line react/set-state-in-effect -- the state mirrors a scroll position
   useEffect(() => showLatest(), [latestKey]);
 
   return {
