@@ -162,6 +162,8 @@ test("history pages upward in place with few rows mounted, and a pill counts new
   await page.route(/before=/, (route) => released.then(() => route.continue()));
   await page.reload();
   await expect(lineOf(page, "Welcome")).toBeInViewport();
+  // The list repeats its opening scroll on timers, which would undo an instant scroll up.
+  await page.clock.runFor(500);
   const older = page.getByRole("button", { name: "Load earlier messages" });
   await expect(async () => {
     await scrollUp(2000);
