@@ -1,7 +1,7 @@
 export * from "./api/characters";
 export * from "./api/chat";
 export * from "./api/errors";
-export { email, id } from "./api/fields";
+export { email, id, maxPosition } from "./api/fields";
 export * from "./api/listings";
 export * from "./api/moderation";
 export * from "./api/profiles";
