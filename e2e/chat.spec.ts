@@ -71,6 +71,23 @@ test("when the network dies under an open socket, the queue shows retry and outl
   await expect(retryOf(page)).toHaveCount(0);
 });
 
+test("two tabs of one account keep each other's unsent messages", async ({ world }) => {
+  const { page, stored } = await openParty(world);
+  const phone = page.context();
+  const otherTab = await phone.newPage();
+  await otherTab.goto(page.url());
+  await expect(lineOf(otherTab, "Welcome")).toBeVisible();
+
+  await phone.setOffline(true);
+  await say(page, "Running late");
+  await expect.poll(() => otherTab.evaluate(() => JSON.stringify(localStorage))).toContain("Running late");
+  await say(otherTab, "Start without me");
+  await expect(retryOf(otherTab)).toHaveCount(2);
+  await page.close();
+  await phone.setOffline(false);
+  await expect.poll(stored).toEqual(["Welcome", "Running late", "Start without me"]);
+});
+
 test("an accepted player hears the party on the open socket, and loses it when removed", async ({
   world,
 }) => {

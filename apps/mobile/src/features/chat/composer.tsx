@@ -11,6 +11,7 @@ import { Text } from "@/components/text";
 import { colors, sizes, spacing, typography } from "@/constants/theme";
 
 import { useChat } from "./chat-provider";
+import { setDraft } from "./drafts";
 import { useBrowserInput } from "./use-browser-input";
 import { useSend } from "./use-send";
 
@@ -26,7 +27,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { t } = useTranslation(["chat", "common"]);
   const { id, pinned } = conversation;
   const { drafts } = useChat();
-  const text = useStore(drafts, (all) => all[id] ?? "");
+  const text = useStore(drafts.store, (all) => all[id] ?? "");
   const send = useSend(id);
   const input = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
@@ -39,10 +40,10 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
   function submit(): void {
     // Read afresh: a second tap in the same frame finds it empty.
-    const body = messageInput.shape.body.safeParse(drafts.getState()[id]).data;
+    const body = messageInput.shape.body.safeParse(drafts.store.getState()[id]).data;
     if (!body) return;
     send(body);
-    drafts.setState({ [id]: undefined });
+    setDraft(drafts, id, "");
     input.current?.focus();
   }
 
@@ -84,7 +85,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
             cursorColor={colors.accent}
             keyboardAppearance="dark"
             value={text}
-            onChangeText={(typed) => drafts.setState({ [id]: typed })}
+            onChangeText={(typed) => setDraft(drafts, id, typed)}
             onFocus={() => setFocused(true)}
             onBlur={() => setFocused(false)}
             style={[styles.input, { maxHeight }]}

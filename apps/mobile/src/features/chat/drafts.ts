@@ -1,15 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createStore, type StoreApi } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+
+import { createStoredState, type StoredState } from "@/lib/stored-state";
 
 /** What is typed and not yet sent, by conversation. */
-export type Drafts = StoreApi<Record<string, string | undefined>>;
+export type Drafts = StoredState<Record<string, string | undefined>>;
 
 export function createDrafts(userId: string): Drafts {
-  return createStore(
-    persist(() => ({}), {
-      name: `drafts:${userId}`,
-      storage: createJSONStorage(() => AsyncStorage),
-    }),
-  );
+  return createStoredState(AsyncStorage, `drafts:${userId}`, {});
+}
+
+export function setDraft(drafts: Drafts, conversationId: string, text: string): void {
+  drafts.change((all) => ({ ...all, [conversationId]: text || undefined }));
 }

@@ -3,7 +3,7 @@ import { ApiError } from "@tabletop/domain";
 import fc from "fast-check";
 import { afterEach, beforeEach, describe, expect, test, vi } from "vitest";
 
-import { conversationId, createNetwork } from "./testing/network";
+import { conversationId, createDevice, createNetwork } from "./testing/network";
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ["setTimeout", "clearTimeout"] }));
 afterEach(() => void vi.useRealTimers());
@@ -104,6 +104,58 @@ describe("the queue", () => {
       { body: "A", senderId: wren.user.id },
       { body: "B", senderId: wren.user.id },
     ]);
+  });
+
+  test("keeps what two tabs of one account each left unsent", async () => {
+    const { network, wren } = await chatWith();
+    const otherTab = network.join(wren.user, wren.device);
+    for (const [tab, body] of [
+      [wren, "A"],
+      [otherTab, "B"],
+      [wren, "C"],
+    ]) {
+      tab.say(body);
+      await dropAll(network);
+    }
+    wren.quit();
+    otherTab.quit();
+
+    network.join(wren.user, wren.device);
+    await deliverAll(network);
+    expect(bodies(network.messages)).toEqual(["A", "B", "C"]);
+  });
+
+  test("still sends when the device's storage is full", async () => {
+    const { network, wren } = await chatWith();
+    wren.device.setItem = () => Promise.reject(new Error("Disk full"));
+    ["A", "B"].forEach(wren.say);
+    await deliverAll(network);
+    expect(bodies(network.messages)).toEqual(["A", "B"]);
+    expect(wren.queue()).toEqual([]);
+  });
+
+  test("opens a queue that release 0.1.0 stored", async () => {
+    const device = createDevice();
+    await device.setItem(
+      "unsent:wren",
+      `{"state":{"queue":[
+        {"conversationId":"party","clientId":"1","body":"Rude","createdAt":"2027-01-06T12:00:00.000Z","refusal":"You can't write here."},
+        {"conversationId":"party","clientId":"2","body":"Running late","createdAt":"2027-01-06T12:01:00.000Z"}
+      ]},"version":0}`,
+    );
+    const network = createNetwork();
+    const wren = network.join(sampleUser({ id: "wren" }), device);
+    await deliverAll(network);
+    expect(network.messages).toMatchObject([{ clientId: "2", body: "Running late" }]);
+    expect(wren.queue()).toMatchObject([{ body: "Rude", refusal: "You can't write here." }]);
+  });
+
+  test("starts empty from a damaged row", async () => {
+    const { network, wren } = await chatWith();
+    await wren.device.setItem(`unsent:${wren.user.id}`, '{"state":{"que');
+    wren.say("A");
+    await deliverAll(network);
+    expect(bodies(network.messages)).toEqual(["A"]);
   });
 
   test("takes a message found in history as its ack", async () => {

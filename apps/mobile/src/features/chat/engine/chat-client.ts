@@ -1,7 +1,7 @@
 import type { ChatSocket } from "@tabletop/api-client";
 import type { HistoryPage, HistoryQuery, Message } from "@tabletop/domain";
-import type { StateStorage } from "zustand/middleware";
 
+import type { DeviceStorage } from "../../../lib/stored-state";
 import { createHistory, type History } from "./history";
 import { createOutbox, type Outbox } from "./outbox";
 import { isMessage, type Timeline, withoutListing } from "./timeline";
@@ -17,7 +17,7 @@ type Options = {
   userId: string;
   socket: Pick<ChatSocket, "on" | "send">;
   fetchPage: (conversationId: string, query: HistoryQuery) => Promise<HistoryPage>;
-  storage: StateStorage;
+  storage: DeviceStorage;
   archive: Archive;
 };
 

@@ -1,7 +1,7 @@
 import type { Message, MessageInput } from "@tabletop/domain";
-import { createJSONStorage, persist, type StateStorage } from "zustand/middleware";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { createStoredState, type DeviceStorage } from "../../../lib/stored-state";
 import { createBackoff, isFinalRefusal } from "./backoff";
 
 export type Unsent = MessageInput & {
@@ -28,32 +28,22 @@ export type Outbox = {
 
 type Options = {
   userId: string;
-  storage: StateStorage;
+  storage: DeviceStorage;
   send: (input: MessageInput) => Promise<Message>;
   onSent: (message: Message) => void;
 };
 
 /** One account's unsent messages. They go one at a time, which is what keeps them in order. */
 export function createOutbox({ userId, storage, send, onSent }: Options): Outbox {
-  const store = createStore<State>()(
-    persist((): State => ({ queue: [], stalled: false }), {
-      name: `unsent:${userId}`,
-      storage: createJSONStorage<Queue>(() => storage),
-      partialize: ({ queue }) => ({ queue }),
-      merge: (stored, state) => ({
-        ...state,
-        queue: [...((stored as Queue | undefined)?.queue ?? []), ...state.queue],
-      }),
-      skipHydration: true,
-    }),
-  );
-  const restored = store.persist.rehydrate();
+  const stored = createStoredState<Queue>(storage, `unsent:${userId}`, { queue: [] });
+  const store = createStore<State>(() => ({ queue: [], stalled: false }));
+  stored.store.subscribe(({ queue }) => store.setState({ queue }));
   const backoff = createBackoff(flush);
   let started = false;
   let sending = false;
 
   function change(edit: (queue: Unsent[]) => Unsent[]): void {
-    store.setState(({ queue }) => ({ queue: edit(queue) }));
+    stored.change(({ queue }) => ({ queue: edit(queue) }));
   }
 
   function remove(clientId: string): void {
@@ -72,12 +62,13 @@ export function createOutbox({ userId, storage, send, onSent }: Options): Outbox
     } catch (error) {
       if (!started || !isFinalRefusal(error)) throw error;
       const refused = { ...unsent, refusal: error.message };
-      change((queue) => queue.map((held) => (held === unsent ? refused : held)));
+      change((queue) => queue.map((held) => (held.clientId === clientId ? refused : held)));
     }
   }
 
   async function drain(): Promise<void> {
-    await restored;
+    // Another tab may have added to the queue, or sent or discarded some of it.
+    await stored.sync();
     if (sending) return;
     sending = true;
     try {

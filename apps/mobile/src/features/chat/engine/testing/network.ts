@@ -11,7 +11,6 @@ export function createDevice() {
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
-    removeItem: async (key) => void items.delete(key),
   };
 }
 
