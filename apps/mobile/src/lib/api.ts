@@ -1,4 +1,4 @@
-import { createApi } from "@tabletop/api-client";
+import { type Api, createApi } from "@tabletop/api-client";
 
 import { setOnline } from "./connectivity";
 import { serverUrl } from "./server-url";
@@ -6,18 +6,22 @@ import { endSession, setSessionUser, useSession } from "./session";
 import { transport } from "./transport";
 import { setVerifyPromptOpen } from "./verify-prompt";
 
-export const api = createApi({
-  serverUrl: serverUrl(),
-  getToken: () => useSession.getState().token,
-  fetch: (address, init) => transport.fetch(address, init),
-  onOutcome(error, token) {
-    setOnline(error?.code !== "unreachable" && error?.code !== "unavailable");
-    // A late answer to an earlier login says nothing about this one.
-    if (!token || token !== useSession.getState().token) return;
-    if (error?.code === "unauthenticated") endSession({ expired: true });
-    if (error?.code === "unverified") setVerifyPromptOpen(true);
-  },
-});
+export function apiWith(getToken: () => string | null): Api {
+  return createApi({
+    serverUrl: serverUrl(),
+    getToken,
+    fetch: (address, init) => transport.fetch(address, init),
+    onOutcome(error, token) {
+      setOnline(error?.code !== "unreachable" && error?.code !== "unavailable");
+      // A late answer to an earlier login says nothing about this one.
+      if (!token || token !== useSession.getState().token) return;
+      if (error?.code === "unauthenticated") endSession({ expired: true });
+      if (error?.code === "unverified") setVerifyPromptOpen(true);
+    },
+  });
+}
+
+export const api = apiWith(() => useSession.getState().token);
 
 export async function refreshSession(): Promise<void> {
   const { user } = await api.getStatus();
@@ -27,10 +31,4 @@ export async function refreshSession(): Promise<void> {
 /** For background checks: a 401 or a lost connection is already handled above. */
 export function refreshSessionQuietly(): void {
   if (useSession.getState().token) refreshSession().catch(() => undefined);
-}
-
-/** Signs out at once, also offline, and tells the server if it can. */
-export function logOut(): void {
-  if (useSession.getState().token) api.logOut().catch(() => undefined);
-  endSession();
 }

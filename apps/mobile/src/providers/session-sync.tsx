@@ -4,6 +4,7 @@ import { api, refreshSession } from "@/lib/api";
 import { onReconnect } from "@/lib/connectivity";
 import { rereadDeviceZone, useDeviceZone } from "@/lib/device-zone";
 import { onForeground } from "@/lib/foreground";
+import { revokeEndedLogins } from "@/lib/log-out";
 import { queryClient } from "@/lib/query-client";
 import { setSessionUser, useSession } from "@/lib/session";
 
@@ -22,6 +23,7 @@ async function synchronize(): Promise<void> {
 }
 
 function trySynchronizing(): void {
+  revokeEndedLogins();
   synchronize().catch(() => undefined);
 }
 

@@ -3,7 +3,7 @@ import { sampleUser } from "@tabletop/api-client/fakes";
 import { ApiError } from "@tabletop/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { logOut } from "@/lib/api";
+import { logOut } from "@/lib/log-out";
 import { fill, pass, press, renderApp } from "@/testing/render-app";
 
 const unverified = () => sampleUser({ emailVerified: false });

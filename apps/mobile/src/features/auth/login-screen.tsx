@@ -10,7 +10,8 @@ import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
 import { showToast } from "@/components/toast";
-import { api, logOut } from "@/lib/api";
+import { api } from "@/lib/api";
+import { logOut } from "@/lib/log-out";
 import { startSession, useSession } from "@/lib/session";
 import { useFormAction } from "@/lib/use-action";
 

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/button";
 import { Text } from "@/components/text";
-import { logOut } from "@/lib/api";
+import { logOut } from "@/lib/log-out";
 import { useSession } from "@/lib/session";
 
 import { AuthCard } from "./auth-card";

@@ -10,7 +10,7 @@ import { SectionHeading } from "@/components/section-heading";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { spacing } from "@/constants/theme";
-import { logOut } from "@/lib/api";
+import { logOut } from "@/lib/log-out";
 import { useCurrentUser, useViewerZone } from "@/lib/current-user";
 
 import { DeleteAccountSheet } from "./delete-account-sheet";
