@@ -21,7 +21,7 @@ import { clearFilters } from "./use-filters";
 
 type Props = { feed: Feed; filtered: boolean; ref: Ref<FlashListRef<FeedRow>> };
 
-export function FeedList({ feed: { query, refresh }, filtered, ref }: Props): ReactNode {
+export function FeedList({ feed: { query, refresh, onSeen }, filtered, ref }: Props): ReactNode {
   if (!query.data) return <QueryState query={query} />;
   const rows = feedRows(query.data.pages);
 
@@ -37,6 +37,7 @@ export function FeedList({ feed: { query, refresh }, filtered, ref }: Props): Re
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
       onPull={refresh}
+      onViewableItemsChanged={({ viewableItems }) => onSeen(viewableItems.map(({ key }) => key))}
       onEndReached={loadMore}
       onEndReachedThreshold={2}
       ListEmptyComponent={<NoListings filtered={filtered} />}

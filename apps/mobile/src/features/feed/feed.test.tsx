@@ -134,6 +134,28 @@ describe("freshness", () => {
     expect(app.callsTo("getFeed")).toHaveLength(2);
   });
 
+  test("a listing hidden while disconnected leaves a long Feed once its page is in view", async () => {
+    const listings = campaigns(120);
+    const app = await renderApp("/", { listings });
+    for (const row of [12, 35, 57, 80]) await scrollToRow(row);
+    await pass(1000);
+    expect(screen.getByText("Campaign 74")).toBeOnTheScreen();
+
+    await act(async () => app.socket.drop());
+    for (const index of [2, 73]) listings[index].status = "hidden";
+    const before = app.callsTo("getFeed").length;
+    await act(async () => app.socket.restore());
+    await pass(1000);
+    expect(screen.queryByText("Campaign 74")).toBeNull();
+    expect(screen.getByText("Campaign 75")).toBeOnTheScreen();
+    expect(app.callsTo("getFeed").length - before).toBeLessThan(3);
+
+    await scrollToRow(0);
+    await pass(1000);
+    expect(screen.queryByText("Campaign 3")).toBeNull();
+    expect(screen.getByText("Campaign 4")).toBeOnTheScreen();
+  });
+
   test("a hidden listing goes at once, and stays gone after a restart offline", async () => {
     const listings = campaigns(2);
     const app = await renderApp("/", { listings });

@@ -16,6 +16,8 @@ import { isRefusal } from "@/lib/errors";
 import { queryClient } from "@/lib/query-client";
 import { useSocketEvent } from "@/lib/socket";
 
+import { useRecheck } from "./use-recheck";
+
 type Pages = InfiniteData<FeedPage>;
 
 /** Pages are fetched again one after another, so a long scroll is renewed only when asked. */
@@ -54,6 +56,8 @@ export type Feed = {
   query: UseInfiniteQueryResult<Pages>;
   /** Starts again from the newest listing. The loaded pages stay if that fails. */
   refresh: () => Promise<unknown>;
+  /** Tells which listings are in view. */
+  onSeen: (listingIds: string[]) => void;
 };
 
 export function useFeed(filters: FeedFilters): Feed {
@@ -76,6 +80,7 @@ export function useFeed(filters: FeedFilters): Feed {
   });
   useFocusEffect(useCallback(() => renewStaleFeed(), []));
   useSocketEvent("connect", renewStaleFeed);
+  const onSeen = useRecheck(query.data?.pages, filters);
   useEffect(() => () => shorten(feedKey(zone, filters)), [zone, filters]);
 
   async function refresh(): Promise<void> {
@@ -83,5 +88,5 @@ export function useFeed(filters: FeedFilters): Feed {
     await queryClient.prefetchInfiniteQuery({ ...paging, pages: 1, staleTime: 0 });
   }
 
-  return { query, refresh };
+  return { query, refresh, onSeen };
 }
