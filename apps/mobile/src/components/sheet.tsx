@@ -23,18 +23,18 @@ const DISMISS_DISTANCE = 120;
 const DISMISS_POINTS_PER_MS = 0.5;
 const ENTRY_OFFSET = 160;
 
-type Props = {
-  visible: boolean;
+export type SheetContent = {
   title: string;
-  onClose: () => void;
   children?: ReactNode;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
 };
 
+type Props = SheetContent & { visible: boolean; onClose: () => void };
+
 /**
  * Children unmount when it closes, so keep typed text in the parent.
- * iOS shows a second sheet over this one only when it is rendered among the children.
+ * Change its content rather than opening a second one: on iOS, two that close together can leave one stuck.
  */
 export function Sheet({ visible, ...panel }: Props): ReactNode {
   if (!visible) return null;

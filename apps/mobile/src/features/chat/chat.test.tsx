@@ -3,8 +3,9 @@ import { sampleListing, sampleUser } from "@tabletop/api-client/fakes";
 import { ApiError } from "@tabletop/domain";
 import { focusManager } from "@tanstack/react-query";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Modal } from "react-native";
 
-import { logOut } from "@/lib/api";
+import { logOut } from "@/lib/log-out";
 import { startSession } from "@/lib/session";
 import { fill, pass, press } from "@/testing/render-app";
 
@@ -218,6 +219,7 @@ describe("moderation", () => {
     app.routes.handlers.createReport = () => ({});
     fireEvent(screen.getByText("Rude"), gesture);
     await press("Report");
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
     await fill(/reason|wrong/i, "Insults");
     await press("Send report");
     expect(app.callsTo("createReport")[0].body).toEqual({

@@ -7,19 +7,21 @@ import { Button } from "@/components/button";
 import { Card } from "@/components/card";
 import { Sheet } from "@/components/sheet";
 import { Text } from "@/components/text";
-import { ReportSheet } from "@/features/moderation/report-sheet";
+import { useReportContent } from "@/features/moderation/report-sheet";
 
 type Props = { message: Message; onClose: () => void };
 
 export function MessageSheet({ message: { id, body, sender }, onClose }: Props): ReactNode {
   const { t } = useTranslation("chat");
   const [reporting, setReporting] = useState(false);
+  const report = useReportContent({ type: "message", id }, onClose);
 
   function openProfile(): void {
     onClose();
     router.push(`/users/${sender.id}`);
   }
 
+  if (reporting) return <Sheet visible onClose={onClose} {...report} />;
   return (
     <Sheet
       visible
@@ -43,7 +45,6 @@ export function MessageSheet({ message: { id, body, sender }, onClose }: Props):
         label={t("message.report")}
         onPress={() => setReporting(true)}
       />
-      <ReportSheet target={reporting ? { type: "message", id } : null} onClose={onClose} />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
-import { Sheet } from "@/components/sheet";
+import { Sheet, type SheetContent } from "@/components/sheet";
 import { Text } from "@/components/text";
 import { showToast } from "@/components/toast";
 import { api } from "@/lib/api";
@@ -27,6 +27,11 @@ export function ReportSheet({ target, onClose }: Props): ReactNode {
 type FormProps = { target: Target; visible: boolean; onClose: () => void };
 
 function ReportForm({ target, visible, onClose }: FormProps): ReactNode {
+  return <Sheet visible={visible} onClose={onClose} {...useReportContent(target, onClose)} />;
+}
+
+/** The report form, for a sheet that is already open. */
+export function useReportContent(target: Target, onClose: () => void): SheetContent {
   const { t } = useTranslation("moderation");
   const form = useForm({
     resolver: zodResolver(reportInput),
@@ -41,13 +46,10 @@ function ReportForm({ target, visible, onClose }: FormProps): ReactNode {
     },
   });
 
-  return (
-    <Sheet
-      visible={visible}
-      title={t(`report.title.${target.type}`)}
-      onClose={onClose}
-      footer={<Button label={t("report.submit")} busy={report.busy} onPress={report.submit} />}
-    >
+  return {
+    title: t(`report.title.${target.type}`),
+    footer: (<Button label={t("report.submit")} busy={report.busy} onPress={report.submit} />),
+    children: (<>
       <Text color="secondary">{t(`report.intro.${target.type}`)}</Text>
       <FormTextField
         control={form.control}
@@ -58,6 +60,6 @@ function ReportForm({ target, visible, onClose }: FormProps): ReactNode {
         multiline
       />
       <ErrorBanner error={report.error} />
-    </Sheet>
-  );
+</>),
+  };
 }
