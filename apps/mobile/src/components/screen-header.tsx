@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { colors, sizes, spacing } from "@/constants/theme";
 import { goBack } from "@/lib/navigation";
+import { useAndroidBack } from "@/lib/use-android-back";
 
 import { IconButton } from "./icon-button";
 import { Column, Row } from "./stack";
@@ -21,18 +22,10 @@ export type HeaderProps = {
 };
 
 export function ScreenHeader({ title, tab = false, backTo, actions }: HeaderProps): ReactNode {
-  const { t } = useTranslation();
   return (
     <View style={styles.bar}>
       <Row gap="xs" style={[styles.content, tab && styles.tabContent]}>
-        {!tab && (
-          <IconButton
-            icon="arrowLeft"
-            weight="bold"
-            label={t("back")}
-            onPress={() => goBack(backTo)}
-          />
-        )}
+        {!tab && <BackButton fallback={backTo} />}
         <Column grow>
           {typeof title === "string" ? (
             <Text role="heading" variant={tab ? "title" : "heading"} numberOfLines={1}>
@@ -46,6 +39,12 @@ export function ScreenHeader({ title, tab = false, backTo, actions }: HeaderProp
       </Row>
     </View>
   );
+}
+
+function BackButton({ fallback = "/" }: { fallback?: Href }): ReactNode {
+  const { t } = useTranslation();
+  useAndroidBack(fallback);
+  return <IconButton icon="arrowLeft" weight="bold" label={t("back")} onPress={() => goBack(fallback)} />;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import { api } from "@/lib/api";
 import { useDeviceZone } from "@/lib/device-zone";
 import { startSession, useSession } from "@/lib/session";
 import { useFormAction } from "@/lib/use-action";
+import { useAndroidBack } from "@/lib/use-android-back";
 
 import { AuthCard } from "./auth-card";
 import { emailInput, leadsTo } from "./input-kinds";
@@ -29,6 +30,7 @@ export function SignUpScreen(): ReactNode {
     onSuccess: startSession,
     fieldByCode: { email_taken: "email" },
   });
+  useAndroidBack("/login");
 
   if (signedIn) return <Redirect href="/verify-pending" />;
   return (
