@@ -16,6 +16,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // A backup would copy the login and the messages off the device.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: canvas },
     blockedPermissions: [
       "android.permission.ACCESS_COARSE_LOCATION",

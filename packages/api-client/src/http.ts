@@ -37,7 +37,7 @@ const longTimeoutsMs: Partial<Record<RouteName, number>> = {
 };
 
 function encodeBody(route: Route, body: unknown): { body?: BodyInit; type?: string } {
-  if (route.upload) return { body: body as Blob, type: "application/octet-stream" };
+  if (route.upload) return { body: body as BodyInit, type: "application/octet-stream" };
   return route.body ? { body: JSON.stringify(body), type: "application/json" } : {};
 }
 

@@ -1,3 +1,5 @@
+import "./hermes";
+import "@/lib/intl-polyfills";
 // Loaded before `renderRouter` starts its fake timers, which would otherwise wrap the wrong `Intl` and `Date`.
 import "@tabletop/domain";
 import "@shopify/flash-list/jestSetup";

@@ -152,22 +152,22 @@ describe("the picture", () => {
     jest
       .mocked(launchImageLibraryAsync)
       .mockResolvedValue({ assets: file && [{ uri: "file:///crop.jpg" }] });
-    jest.spyOn(globalThis, "fetch").mockResolvedValue({ blob: async () => file });
+    jest.spyOn(globalThis, "fetch").mockResolvedValue({ arrayBuffer: async () => file });
     await fill("Bio", "Not saved yet");
     await press("Choose picture");
     return app;
   }
 
   test("is uploaded and removed without touching typed text", async () => {
-    const app = await choose({ size: 2000 });
-    expect(app.callsTo("setAvatar")).toMatchObject([{ body: { size: 2000 } }]);
+    const app = await choose({ byteLength: 2000 });
+    expect(app.callsTo("setAvatar")).toMatchObject([{ body: { byteLength: 2000 } }]);
     await press("Remove picture");
     expect(button("Choose picture")).toBeEnabled();
     expect(screen.getByLabelText("Bio")).toHaveDisplayValue("Not saved yet");
   });
 
   test("is refused before uploading when too large", async () => {
-    const app = await choose({ size: limits.imageBytes + 1 });
+    const app = await choose({ byteLength: limits.imageBytes + 1 });
     expect(screen.getByText(/over 10 MB/)).toBeOnTheScreen();
     expect(app.callsTo("setAvatar")).toEqual([]);
   });

@@ -4,6 +4,9 @@ import { i18n } from "../../lib/i18n";
 
 export type ZoneChoice = { zone: string; city: string; region: string };
 
+// Hermes builds a new one for every `localeCompare`.
+const collator = new Intl.Collator(i18n.language);
+
 function choiceFor(zone: string): ZoneChoice {
   const [city = zone, ...region] = zoneLabel(zone).split("/").reverse();
   return { zone, city, region: region.join(", ") };
@@ -33,7 +36,7 @@ export function searchZones(text: string): ZoneChoice[] {
       rank: typed ? rank(choice, otherNames[choice.zone] ?? "", typed) : 0,
     }))
     .filter((match) => match.rank >= 0)
-    .sort((a, b) => a.rank - b.rank || a.choice.city.localeCompare(b.choice.city))
+    .sort((a, b) => a.rank - b.rank || collator.compare(a.choice.city, b.choice.city))
     .map(({ choice }) => choice);
   if (matches.length > 0) return matches;
 
