@@ -13,7 +13,7 @@ type Guard = {
 };
 
 /** Asks before a screen with unsaved input is left. */
-export function useDiscardGuard(unsaved: boolean): Guard {
+export function useDiscardGuard(unsaved: boolean, onDiscard?: () => void): Guard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const released = useRef(false);
@@ -39,6 +39,7 @@ export function useDiscardGuard(unsaved: boolean): Guard {
         onClose={() => setHeld(null)}
         onConfirm={() => {
           setHeld(null);
+          onDiscard?.();
           if (held) navigation.dispatch(held);
         }}
       />

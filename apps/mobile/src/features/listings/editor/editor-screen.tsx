@@ -1,18 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Listing } from "@tabletop/domain";
 import { router } from "expo-router";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, type ScrollView, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
-import { ScrollScreen } from "@/components/screen";
+import { LoadingState } from "@/components/list-states";
+import { Screen, ScrollScreen } from "@/components/screen";
 import { showToast } from "@/components/toast";
 import { useDiscardGuard } from "@/components/use-discard-guard";
 import { spacing } from "@/constants/theme";
 import { api } from "@/lib/api";
+import { newClientId } from "@/lib/client-id";
 import { useOnline } from "@/lib/connectivity";
 import { useDeviceZone } from "@/lib/device-zone";
 import { goBack } from "@/lib/navigation";
@@ -21,13 +23,21 @@ import { useReducedMotion } from "@/lib/use-reduced-motion";
 import { requireVerified } from "@/lib/verify-prompt";
 
 import { ListingGate } from "../listing-gate";
-import { OfflineNote } from "../offline-note";
+import { OfflineNote } from "@/components/offline-note";
 import { adoptListing } from "../use-listing";
 import { changesTo, draftOf, draftSchema, newDraft } from "./listing-draft";
 import { ListingFields } from "./listing-fields";
+import { type KeptDraft, useKeptDraft } from "./use-kept-draft";
 
 export function NewListingScreen(): ReactNode {
-  return <Editor />;
+  const { t } = useTranslation("listings");
+  const kept = useKeptDraft();
+  if (kept) return <Editor kept={kept} />;
+  return (
+    <Screen title={t("post")}>
+      <LoadingState />
+    </Screen>
+  );
 }
 
 export function EditListingScreen(): ReactNode {
@@ -39,7 +49,7 @@ export function EditListingScreen(): ReactNode {
   );
 }
 
-function Editor({ listing }: { listing?: Listing }): ReactNode {
+function Editor({ listing, kept }: { listing?: Listing; kept?: KeptDraft }): ReactNode {
   const { t } = useTranslation("listings");
   const online = useOnline();
   const animated = !useReducedMotion();
@@ -48,17 +58,29 @@ function Editor({ listing }: { listing?: Listing }): ReactNode {
   // Both as they were on opening: the draft's clock reading means something only against them.
   const [zone] = useState(useDeviceZone());
   const [saved] = useState(listing);
-  const [draft] = useState(() => (saved ? draftOf(saved, zone) : newDraft(zone, Date.now())));
+  const [draft] = useState(() =>
+    saved ? draftOf(saved, zone) : { ...newDraft(zone, Date.now()), ...kept?.draft },
+  );
+  const [clientId] = useState(newClientId);
 
   const form = useForm({ resolver: zodResolver(draftSchema(zone, saved)), defaultValues: draft });
-  const guard = useDiscardGuard(form.formState.isDirty);
+  const guard = useDiscardGuard(form.formState.isDirty || !!kept?.draft, () => kept?.keep(null));
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name, values }) => name && kept?.keep({ ...values }),
+      }),
+    [form, kept],
+  );
   const save = useFormAction(form, {
     mutationFn: (input) =>
       saved
         ? api.updateListing({ id: saved.id, body: changesTo(saved, input) })
-        : api.createListing({ body: input }),
+        : api.createListing({ body: { ...input, clientId } }),
     onSuccess(result) {
       adoptListing(result);
+      kept?.keep(null);
       guard.release();
       showToast(t(saved ? "editor.saved" : "editor.published"));
       if (saved) goBack(`/listings/${result.id}`);

@@ -4,6 +4,7 @@ import { ApiError } from "@tabletop/domain";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { endSession, startSession } from "@/lib/session";
 import { fill, pass, press, renderApp } from "@/testing/render-app";
 
 const YEAR = new Date().getFullYear() + 1;
@@ -105,6 +106,54 @@ test.each([
   await pass(8000);
   expect(screen.getByText(shown)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("Salt and Starlight", { hidden: true })).toBeOnTheScreen();
+});
+
+describe("an unpublished listing", () => {
+  const title = () => screen.findByLabelText("Title");
+
+  test("is back after a 401 and a new login, until it is published", async () => {
+    const app = await openFilledEditor();
+    app.routes.failNext("createListing", 401);
+    await press("Publish");
+    await fill("E-mail", app.world.me.email);
+    await fill("Password", "correct horse");
+    await press("Log in");
+    expect(await title()).toHaveDisplayValue("Salt and Starlight");
+
+    await press("Publish");
+    expect(app.world.listings).toMatchObject([{ system: "Pathfinder 2e", platform: "Roll20" }]);
+    await app.restart();
+    expect(await title()).toHaveDisplayValue("");
+  });
+
+  test("outlives the app, until it is discarded", async () => {
+    const app = await openFilledEditor();
+    await app.restart();
+    expect(await title()).toHaveDisplayValue("Salt and Starlight");
+
+    await press("Back");
+    await press("Discard");
+    await app.restart();
+    expect(await title()).toHaveDisplayValue("");
+  });
+
+  test("is not shown to another account", async () => {
+    const app = await openFilledEditor();
+    app.world.me = sampleUser();
+    await act(async () => endSession());
+    await act(async () => startSession({ token: "another", user: app.world.me }));
+    await app.restart();
+    expect(await title()).toHaveDisplayValue("");
+  });
+});
+
+test("a Publish that is tried again carries the same clientId", async () => {
+  const app = await openFilledEditor();
+  app.routes.failNext("createListing", new ApiError("server_error"));
+  await press("Publish");
+  await press("Publish");
+  const clientIds = app.callsTo("createListing").map(({ body }) => body.clientId);
+  expect(clientIds).toEqual([expect.any(String), clientIds[0]]);
 });
 
 test("sends only what a travelling GM changed", async () => {
