@@ -11,7 +11,7 @@ type Props = ComponentProps<typeof Column> & {
 };
 
 export function Card({ flush = false, style, ...props }: Props): ReactNode {
-  return <Column {...props} style={[styles.card, flush && styles.flush, style]} />;
+  return <Column gap={flush ? "none" : "md"} {...props} style={[styles.card, flush && styles.flush, style]} />;
 }
 
 const styles = StyleSheet.create({
@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
-  flush: { padding: 0, gap: 0, overflow: "hidden" },
+  flush: { padding: 0, overflow: "hidden" },
 });

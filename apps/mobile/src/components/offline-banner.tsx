@@ -13,7 +13,7 @@ export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   if (useOnline()) return null;
   return (
-    <Row role="status" aria-live="polite" justify="center" wrap style={styles.banner}>
+    <Row role="status" aria-live="polite" justify="center" wrap rowGap="none" style={styles.banner}>
       <Icon name="wifiSlash" size="sm" color="warning" weight="bold" />
       <Text variant="smallStrong" color="warning">
         {t("offline.title")}
@@ -24,5 +24,5 @@ export function OfflineBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { rowGap: 0, padding: spacing.sm, backgroundColor: colors.warningTint },
+  banner: { padding: spacing.sm, backgroundColor: colors.warningTint },
 });

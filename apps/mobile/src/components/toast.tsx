@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 
-import { colors, radii, sizes, spacing, type Tone } from "@/constants/theme";
+import { colors, radii, shadow, sizes, spacing, type Tone } from "@/constants/theme";
 
 import { Banner } from "./banner";
 
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     maxWidth: sizes.narrowContent,
     borderRadius: radii.control,
     backgroundColor: colors.raised,
-    boxShadow: `0 4px 16px ${colors.backdrop}`,
+    boxShadow: shadow,
   },
 });

@@ -35,11 +35,12 @@ export const typography = {
   small: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
   smallStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
   caption: { fontSize: 11, lineHeight: 14, fontWeight: "500" },
+  captionStrong: { fontSize: 11, lineHeight: 14, fontWeight: "700" },
   // Below 16, Safari on a phone zooms the page when a field takes focus.
   input: { fontSize: 16, fontWeight: "400" },
 } as const satisfies Record<string, TextStyle>;
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
 
 export const radii = { tag: 6, control: 10, card: 14, panel: 20, pill: 999 } as const;
 
@@ -53,6 +54,13 @@ export const sizes = {
   icon: { sm: 16, md: 20, lg: 24, xl: 40 },
   avatar: { xs: 28, sm: 36, md: 40, lg: 48, xl: 64, hero: 120 },
 } as const;
+
+/** For whatever floats over a screen. */
+export const shadow = `0 4px 16px ${colors.backdrop}`;
+
+/** For a browser's own controls, which don't inherit the app's font. */
+export const browserFont =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 export const opacity = { pressed: 0.7, pending: 0.88, disabled: 0.55 } as const;
 

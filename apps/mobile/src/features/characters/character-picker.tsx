@@ -21,7 +21,7 @@ export function CharacterPicker({ value, onChange }: Props): ReactNode {
   const chosen = characters.find(({ id }) => id === value);
   return (
     <Field label={t("picker.label")} hint={chosen && classLine(chosen)}>
-      <Row role="radiogroup" aria-label={t("picker.label")} wrap style={{ rowGap: 0 }}>
+      <Row role="radiogroup" aria-label={t("picker.label")} wrap rowGap="none">
         {[{ id: null, name: t("picker.none") }, ...characters].map(({ id, name }) => (
           <SelectableChip
             key={id}

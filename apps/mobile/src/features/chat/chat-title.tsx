@@ -24,7 +24,7 @@ export function ChatTitle({ conversation }: { conversation: Conversation }): Rea
   const content = (
     <>
       <ConversationAvatar conversation={conversation} size="sm" />
-      <Column grow style={styles.lines}>
+      <Column grow gap="none">
         <Row>
           <Text role="heading" variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {title}
@@ -58,6 +58,5 @@ export function ChatTitle({ conversation }: { conversation: Conversation }): Rea
 
 const styles = StyleSheet.create({
   title: { flexDirection: "row", alignItems: "center", gap: spacing.md, paddingRight: spacing.md },
-  lines: { gap: 0 },
   name: { flexShrink: 1 },
 });

@@ -95,7 +95,7 @@ export function ConversationRow({ conversation, now }: Props): ReactNode {
               aria-label={t("inbox.unread", { count: unreadCount })}
               style={styles.count}
             >
-              <Text variant="caption" color="onFill" align="center" style={styles.digits}>
+              <Text variant="captionStrong" color="onFill" align="center">
                 {unreadCount > MAX_BADGE ? t("inbox.many", { max: MAX_BADGE }) : unreadCount}
               </Text>
             </View>
@@ -125,5 +125,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.dangerFill,
   },
-  digits: { fontWeight: "700" },
 });

@@ -7,7 +7,7 @@ import { useStore } from "zustand";
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/list-states";
 import { Text } from "@/components/text";
-import { colors, radii, sizes, spacing } from "@/constants/theme";
+import { radii, shadow, sizes, spacing } from "@/constants/theme";
 
 import type { History } from "./engine/history";
 import { hasOlder } from "./engine/timeline";
@@ -66,5 +66,5 @@ export function LatestPill({ count, onPress }: { count: number; onPress: () => v
 const styles = StyleSheet.create({
   top: { height: sizes.row, alignItems: "center", justifyContent: "flex-end" },
   floating: { position: "absolute", bottom: spacing.md, alignSelf: "center" },
-  pill: { borderRadius: radii.pill, boxShadow: `0 4px 16px ${colors.backdrop}` },
+  pill: { borderRadius: radii.pill, boxShadow: shadow },
 });

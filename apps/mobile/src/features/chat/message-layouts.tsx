@@ -43,7 +43,7 @@ export function FlatLayout(props: Props): ReactNode {
           </Touchable>
         )}
       </View>
-      <Column grow align="flex-start" style={styles.tight}>
+      <Column grow align="flex-start" gap="none">
         {startsRun && (
           <Row style={styles.bounded}>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
@@ -104,7 +104,6 @@ const styles = StyleSheet.create({
   runStart: { paddingTop: spacing.md },
   portrait: { width: sizes.target },
   face: { width: sizes.avatar.xs },
-  tight: { gap: 0 },
   bounded: { maxWidth: "100%" },
   name: { flexShrink: 1 },
   time: { flexShrink: 0 },

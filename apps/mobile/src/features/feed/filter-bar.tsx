@@ -55,7 +55,7 @@ export function FilterBar(): ReactNode {
       </ScrollView>
       {Object.keys(filters).length > 0 && (
         <Row gap="xs" style={styles.active}>
-          <Row wrap grow style={{ rowGap: 0 }}>
+          <Row wrap grow rowGap="none">
             {chosen.length > 0 && (
               <Text variant="smallStrong" numberOfLines={2} style={styles.summary}>
                 {chosen.join(" · ")}
@@ -82,7 +82,7 @@ function PeriodChip({ from, to }: Pick<FeedFilters, "from" | "to">): ReactNode {
   const { t } = useTranslation("feed");
   const zone = useViewerZone();
   if (!from && !to) return null;
-  const [start, end] = [from, to].map((bound) => bound && formatInZone(bound, zone, "d MMM HH:mm"));
+  const [start, end] = [from, to].map((bound) => bound && formatInZone(bound, zone, t("period.pattern")));
   const oneSided = start ? "period.from" : "period.until";
   const period = t(start && end ? "period.between" : oneSided, { start, end });
   return (

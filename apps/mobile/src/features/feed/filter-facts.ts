@@ -1,5 +1,7 @@
 import { feedFilters, type FeedFilters, formatInZone } from "@tabletop/domain";
 
+import { i18n } from "../../lib/i18n";
+
 export const filterNames = feedFilters.keyof().options;
 export const weekdays = [1, 2, 3, 4, 5, 6, 7];
 
@@ -24,5 +26,5 @@ export function withWeekdayToggled(chosen: number[], day: number): number[] {
 
 export function weekdayName(day: number, length: "short" | "long"): string {
   // January 2024 began on a Monday.
-  return formatInZone(Date.UTC(2024, 0, day), "UTC", length === "short" ? "EEE" : "EEEE");
+  return formatInZone(Date.UTC(2024, 0, day), "UTC", i18n.t(`feed:weekdayPattern.${length}`));
 }

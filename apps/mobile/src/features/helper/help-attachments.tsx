@@ -35,7 +35,9 @@ export function HelpAttachments({ help, onAsk }: Props): ReactNode {
           wrap
           role="group"
           aria-label={t(topic === "menu" ? "topics" : "related")}
-          style={[styles.indented, styles.choices]}
+          // A chip's touch target already spaces the lines.
+          rowGap="none"
+          style={styles.indented}
         >
           {choices.map(helpTopicLabel).map((label) => (
             <SelectableChip
@@ -79,8 +81,6 @@ const styles = StyleSheet.create({
   attachments: { maxWidth: sizes.narrowContent + sizes.avatar.xs + spacing.sm },
   // Under the bubble, clear of the bot's picture. Cards need the whole width.
   indented: { marginLeft: sizes.avatar.xs + spacing.sm },
-  // A chip's touch target already spaces the lines.
-  choices: { gap: 0, columnGap: spacing.sm },
   wholeLine: { width: "100%" },
   button: { maxWidth: "100%" },
 });

@@ -16,7 +16,7 @@ import { useOnline } from "@/lib/connectivity";
 import { hasCode } from "@/lib/errors";
 import { useFormAction } from "@/lib/use-action";
 
-import { OfflineNote } from "./offline-note";
+import { OfflineNote } from "@/components/offline-note";
 import { SessionTime } from "./session-time";
 import { refreshListing } from "./use-listing";
 import { adoptApplication } from "./use-my-applications";

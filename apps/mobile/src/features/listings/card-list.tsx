@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactNode, type Ref, useState } from "react";
 import { RefreshControl, StyleSheet, View } from "react-native";
 
+import { ListCell } from "@/components/list-cell";
 import { colors, spacing } from "@/constants/theme";
 import { useOnline } from "@/lib/connectivity";
 
@@ -23,6 +24,7 @@ export function CardList<Item>({ onPull, ...list }: Props<Item>): ReactNode {
   return (
     <FlashList
       contentContainerStyle={styles.content}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       // At the top, a new card must push the others down rather than appear out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

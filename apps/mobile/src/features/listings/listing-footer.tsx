@@ -8,7 +8,7 @@ import { useCurrentUser } from "@/lib/current-user";
 
 import { ApplyButton } from "./apply-button";
 import { ApplicationBadge } from "./listing-badges";
-import { OfflineNote } from "./offline-note";
+import { OfflineNote } from "@/components/offline-note";
 import { ApplicationsButton, EditButton } from "./owner-actions";
 import { PlayerActions } from "./player-actions";
 import { useWithMyApplication } from "./use-my-applications";

@@ -11,7 +11,7 @@ import { describeError } from "@/lib/errors";
 import { goBack } from "@/lib/navigation";
 import { useAction } from "@/lib/use-action";
 
-import { ConfirmedAction } from "./confirmed-action";
+import { ConfirmedAction } from "@/components/confirmed-action";
 import { dropFeedCard } from "./feed-cache";
 import { actionStyles } from "./player-actions";
 import { adoptListing, refreshListing } from "./use-listing";

@@ -8,7 +8,7 @@ import { Button, type ButtonProps } from "@/components/button";
 import { Row } from "@/components/stack";
 import { api } from "@/lib/api";
 
-import { ConfirmedAction } from "./confirmed-action";
+import { ConfirmedAction } from "@/components/confirmed-action";
 import { adoptApplication } from "./use-my-applications";
 
 export const actionStyles = StyleSheet.create({ shared: { flexGrow: 1 } });

@@ -8,6 +8,8 @@ import {
   wallTimeAt,
 } from "@tabletop/domain";
 
+import { i18n } from "../../lib/i18n";
+
 /** The server's next session, moved on where a stored card has outlived it. */
 export function currentSession(listing: Listing, now: number): number | null {
   const { nextSessionAt, durationMin } = listing;
@@ -18,11 +20,11 @@ export function currentSession(listing: Listing, now: number): number | null {
 
 /** Such as "Saturday 01:00". */
 export function weekdayAndTime(instant: Instant, zone: string): string {
-  return formatInZone(instant, zone, "EEEE HH:mm");
+  return formatInZone(instant, zone, i18n.t("listings:timePattern.session"));
 }
 
 /** Such as "9 Jan", with the year when it is not this one. */
 export function shortDate(instant: Instant, zone: string, now: number): string {
   const thisYear = wallTimeAt(instant, zone).year === wallTimeAt(now, zone).year;
-  return formatInZone(instant, zone, thisYear ? "d MMM" : "d MMM yyyy");
+  return formatInZone(instant, zone, i18n.t(`listings:timePattern.${thisYear ? "thisYear" : "otherYear"}`));
 }

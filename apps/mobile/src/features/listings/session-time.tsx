@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/badge";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
-import { spacing } from "@/constants/theme";
 import { useViewerZone } from "@/lib/current-user";
 import { useNow } from "@/lib/use-now";
 
@@ -27,7 +26,7 @@ export function SessionTime({ listing, start }: Props): ReactNode {
 
   const shift = dayShift(session, listing.gmTimezone, zone);
   return (
-    <Row wrap style={{ flexShrink: 1, rowGap: spacing.xxs }}>
+    <Row wrap rowGap="xxs" style={{ flexShrink: 1 }}>
       <Text variant="bodyStrong">{weekdayAndTime(session, zone)}</Text>
       {shift !== 0 && (
         <Text variant="smallStrong" color="warning">

@@ -48,7 +48,7 @@ export function ModerationScreen(): ReactNode {
         />
       }
     >
-      <Row role="radiogroup" aria-label={t("panel.sections")} wrap style={styles.sections}>
+      <Row role="radiogroup" aria-label={t("panel.sections")} wrap rowGap="none" style={styles.sections}>
         {SECTIONS.map((name) => (
           <SelectableChip
             key={name}
@@ -65,5 +65,5 @@ export function ModerationScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sections: { rowGap: 0, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  sections: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

@@ -8,6 +8,7 @@ import { Avatar } from "@/components/avatar";
 import { Badge } from "@/components/badge";
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
+import { ConfirmedAction } from "@/components/confirmed-action";
 import { ErrorBanner } from "@/components/error-banner";
 import { ListRow } from "@/components/list-row";
 import { Column, Row } from "@/components/stack";
@@ -19,7 +20,6 @@ import { useViewerZone } from "@/lib/current-user";
 import { useAction } from "@/lib/use-action";
 
 import { refreshAfterModerating } from "./moderation-queries";
-import { ResetProfileButton } from "./reset-profile-button";
 
 type Props = { report: ReportForReview };
 
@@ -92,7 +92,12 @@ function Decisions({ report: { id, status, targetType, targetId, item } }: Props
       <ErrorBanner error={hiding.error ?? resolving.error} />
       <Row wrap>
         {item && targetType === "user" && (
-          <ResetProfileButton user={item.author} style={styles.action} />
+          <ConfirmedAction
+            variant="danger"
+            texts={t("reset", { returnObjects: true, name: item.author.displayName })}
+            perform={() => api.resetProfile({ id: item.author.id }).then(refreshAfterModerating)}
+            style={styles.action}
+          />
         )}
         {item && targetType !== "user" && (
           <Button

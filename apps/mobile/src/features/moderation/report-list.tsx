@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ListCell } from "@/components/list-cell";
 import { EmptyState, QueryState } from "@/components/list-states";
 import { spacing } from "@/constants/theme";
 
@@ -28,6 +29,7 @@ export function ReportList({ status }: { status: Report["status"] }): ReactNode 
     <FlashList
       data={reports.data}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => (
         // The key keeps one report's errors and open sheet off the next in a recycled cell.
         <View key={item.id} style={styles.cell}>

@@ -10,7 +10,7 @@ import { IconButton } from "@/components/icon-button";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { colors, radii, sizes, spacing } from "@/constants/theme";
+import { colors, radii, shadow, sizes, spacing } from "@/constants/theme";
 import { useSocketEvent } from "@/lib/socket";
 
 import type { PushGateway, PushNotification } from "./push-gateway";
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     borderRadius: radii.card,
     backgroundColor: colors.highlight,
-    boxShadow: `0 4px 16px ${colors.backdrop}`,
+    boxShadow: shadow,
   },
   message: {
     flex: 1,

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 
 import { ErrorBanner } from "@/components/error-banner";
 import { Icon } from "@/components/icon";
+import { ListCell } from "@/components/list-cell";
 import { ListRow } from "@/components/list-row";
 import { EmptyState } from "@/components/list-states";
 import { KeyboardScreen } from "@/components/screen";
@@ -66,6 +67,7 @@ export function ZoneScreen(): ReactNode {
         key={text}
         data={searchZones(text)}
         keyExtractor={({ zone }) => zone}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => row(item.zone, item.city, item.region)}
         ListHeaderComponent={text ? null : row(null, t("zone.useDevice"), zoneLabel(deviceZone))}
         ListEmptyComponent={

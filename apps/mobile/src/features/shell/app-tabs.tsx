@@ -40,8 +40,8 @@ export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNod
         tabBarLabelStyle: typography.caption,
         tabBarBadgeStyle: {
           color: colors.onFill,
-          fontSize: typography.caption.fontSize,
-          fontWeight: "700",
+          fontSize: typography.captionStrong.fontSize,
+          fontWeight: typography.captionStrong.fontWeight,
           // Three characters are wider than the icon that the badge hangs on.
           ...(unreadCount > MAX_BADGE && { minWidth: spacing.xxl, end: -spacing.lg }),
         },

@@ -1,6 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { formatInZone } from "@tabletop/domain";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { controlStyles } from "@/components/field";
@@ -17,13 +18,11 @@ export type ClockInputProps = {
   onChange: (value: string) => void;
 };
 
-const PATTERNS = {
-  date: { value: "yyyy-MM-dd", shown: "EEE d MMM yyyy" },
-  time: { value: "HH:mm", shown: "HH:mm" },
-};
+const VALUE_PATTERNS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
 /** The picker runs in UTC, as a plain clock: the phone's own zone rules may be older than ours. */
 export function ClockInput({ mode, label, value, invalid, onChange }: ClockInputProps): ReactNode {
+  const { t } = useTranslation("listings");
   const reading = new Date(mode === "date" ? `${value}T12:00Z` : `2000-01-01T${value}Z`);
   const box = [controlStyles.box, styles.box, invalid && controlStyles.invalid];
   const picker = {
@@ -31,7 +30,7 @@ export function ClockInput({ mode, label, value, invalid, onChange }: ClockInput
     value: reading,
     timeZoneName: "UTC",
     onValueChange: (_: unknown, picked: Date): void =>
-      onChange(formatInZone(picked.getTime(), "UTC", PATTERNS[mode].value)),
+      onChange(formatInZone(picked.getTime(), "UTC", VALUE_PATTERNS[mode])),
   };
 
   if (Platform.OS === "ios") {
@@ -48,7 +47,7 @@ export function ClockInput({ mode, label, value, invalid, onChange }: ClockInput
     );
   }
 
-  const shown = formatInZone(reading.getTime(), "UTC", PATTERNS[mode].shown);
+  const shown = formatInZone(reading.getTime(), "UTC", t(`timePattern.${mode}`));
   return (
     <Touchable
       aria-label={label}

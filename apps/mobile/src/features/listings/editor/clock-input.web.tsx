@@ -1,6 +1,6 @@
 import type { CSSProperties, ReactNode } from "react";
 
-import { colors, radii, sizes, spacing, typography } from "@/constants/theme";
+import { browserFont, colors, radii, sizes, spacing, typography } from "@/constants/theme";
 
 import type { ClockInputProps } from "./clock-input";
 
@@ -20,7 +20,7 @@ export function ClockInput({ mode, label, value, invalid, onChange }: ClockInput
 
 const box: CSSProperties = {
   ...typography.input,
-  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  fontFamily: browserFont,
   boxSizing: "border-box",
   width: "100%",
   minHeight: sizes.field,

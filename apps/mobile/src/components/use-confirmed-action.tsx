@@ -1,20 +1,19 @@
 import { type ReactNode, useState } from "react";
 
-import { Button, type ButtonProps } from "@/components/button";
-import { ConfirmSheet } from "@/components/confirm-sheet";
-import { showToast } from "@/components/toast";
 import { useOnline } from "@/lib/connectivity";
 import { useAction } from "@/lib/use-action";
 
+import { ConfirmSheet } from "./confirm-sheet";
 import { OfflineNote } from "./offline-note";
+import { showToast } from "./toast";
 
-type Props = Pick<ButtonProps, "variant" | "icon" | "style" | "aria-label"> & {
-  texts: Record<"button" | "title" | "message" | "confirm" | "done", string>;
-  perform: () => Promise<unknown>;
-};
+export type ConfirmTexts = Record<"title" | "message" | "confirm" | "done", string>;
 
-/** A button that asks first, and shows a failure in the question's sheet. */
-export function ConfirmedAction({ texts, perform, ...button }: Props): ReactNode {
+/** A change that asks first, and shows a failure in the question's sheet. Render `sheet` anywhere. */
+export function useConfirmedAction(
+  texts: ConfirmTexts,
+  perform: () => Promise<unknown>,
+): { ask: () => void; sheet: ReactNode } {
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const action = useAction({
@@ -25,17 +24,12 @@ export function ConfirmedAction({ texts, perform, ...button }: Props): ReactNode
     },
   });
 
-  return (
-    <>
-      <Button
-        variant="secondary"
-        {...button}
-        label={texts.button}
-        onPress={() => {
-          action.reset();
-          setAsking(true);
-        }}
-      />
+  return {
+    ask() {
+      action.reset();
+      setAsking(true);
+    },
+    sheet: (
       <ConfirmSheet
         visible={asking}
         danger
@@ -50,6 +44,6 @@ export function ConfirmedAction({ texts, perform, ...button }: Props): ReactNode
       >
         <OfflineNote action="change" />
       </ConfirmSheet>
-    </>
-  );
+    ),
+  };
 }
