@@ -80,7 +80,9 @@ test("two tabs of one account keep each other's unsent messages", async ({ world
 
   await phone.setOffline(true);
   await say(page, "Running late");
-  await expect.poll(() => otherTab.evaluate(() => JSON.stringify(localStorage))).toContain("Running late");
+  await expect
+    .poll(() => otherTab.evaluate(() => JSON.stringify(localStorage)))
+    .toContain("Running late");
   await say(otherTab, "Start without me");
   await expect(retryOf(otherTab)).toHaveCount(2);
   await page.close();

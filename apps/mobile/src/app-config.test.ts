@@ -8,10 +8,14 @@ let native;
 // What the config and its plugins write into Info.plist and AndroidManifest.xml.
 beforeAll(() => {
   const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
-  const output = execFileSync(process.execPath, [expo, "config", "--type", "introspect", "--json"], {
-    cwd: new URL("..", import.meta.url),
-    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
-  });
+  const output = execFileSync(
+    process.execPath,
+    [expo, "config", "--type", "introspect", "--json"],
+    {
+      cwd: new URL("..", import.meta.url),
+      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    },
+  );
   native = JSON.parse(output.toString())._internal.modResults;
 }, 120_000);
 

@@ -11,7 +11,13 @@ type Props = ComponentProps<typeof Column> & {
 };
 
 export function Card({ flush = false, style, ...props }: Props): ReactNode {
-  return <Column gap={flush ? "none" : "md"} {...props} style={[styles.card, flush && styles.flush, style]} />;
+  return (
+    <Column
+      gap={flush ? "none" : "md"}
+      {...props}
+      style={[styles.card, flush && styles.flush, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,9 @@ export function ScreenHeader({ title, tab = false, backTo, actions }: HeaderProp
 function BackButton({ fallback = "/" }: { fallback?: Href }): ReactNode {
   const { t } = useTranslation();
   useAndroidBack(fallback);
-  return <IconButton icon="arrowLeft" weight="bold" label={t("back")} onPress={() => goBack(fallback)} />;
+  return (
+    <IconButton icon="arrowLeft" weight="bold" label={t("back")} onPress={() => goBack(fallback)} />
+  );
 }
 
 const styles = StyleSheet.create({

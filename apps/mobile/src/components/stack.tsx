@@ -15,19 +15,27 @@ type Props = ViewProps & {
   grow?: boolean;
 };
 
-export function Column({ gap = "md", rowGap = gap, align, justify, grow, style, ...props }: Props): ReactNode {
+export function Column({
+  gap = "md",
+  rowGap = gap,
+  align,
+  justify,
+  grow,
+  style,
+  ...props
+}: Props): ReactNode {
   const layout = { alignItems: align, justifyContent: justify };
-  return <View {...props} style={[columnGaps[gap], rowGaps[rowGap], layout, grow && styles.grow, style]} />;
+  return (
+    <View
+      {...props}
+      style={[columnGaps[gap], rowGaps[rowGap], layout, grow && styles.grow, style]}
+    />
+  );
 }
 
 export function Row({ wrap, style, ...props }: Props & { wrap?: boolean }): ReactNode {
   return (
-    <Column
-      gap="sm"
-      align="center"
-      {...props}
-      style={[styles.row, wrap && styles.wrap, style]}
-    />
+    <Column gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />
   );
 }
 

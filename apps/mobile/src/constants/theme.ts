@@ -40,7 +40,17 @@ export const typography = {
   input: { fontSize: 16, fontWeight: "400" },
 } as const satisfies Record<string, TextStyle>;
 
-export const spacing = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 } as const;
+export const spacing = {
+  none: 0,
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  xxxl: 48,
+} as const;
 
 export const radii = { tag: 6, control: 10, card: 14, panel: 20, pill: 999 } as const;
 

@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/button";
 import { Card } from "@/components/card";
+import { ConfirmedAction } from "@/components/confirmed-action";
 import { ErrorBanner } from "@/components/error-banner";
+import { OfflineNote } from "@/components/offline-note";
 import { Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { showToast } from "@/components/toast";
 import { CharacterCard } from "@/features/characters/character-card";
-import { ConfirmedAction } from "@/components/confirmed-action";
-import { OfflineNote } from "@/components/offline-note";
 import { PersonLink } from "@/features/listings/person-link";
 import { actionStyles } from "@/features/listings/player-actions";
 import { refreshListing } from "@/features/listings/use-listing";

@@ -10,8 +10,8 @@ import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
 import { showToast } from "@/components/toast";
 import { api } from "@/lib/api";
-import { logOut } from "@/lib/log-out";
 import { hasCode } from "@/lib/errors";
+import { logOut } from "@/lib/log-out";
 import { restartAt } from "@/lib/navigation";
 import { useFormAction } from "@/lib/use-action";
 

@@ -13,11 +13,14 @@ type Props = { character: Character; onDeleted: () => void };
 export function DeleteCharacterButton({ character, onDeleted }: Props): ReactNode {
   const { t } = useTranslation("characters");
   const { id, name } = character;
-  const { ask, sheet } = useConfirmedAction(t("delete", { returnObjects: true, name }), async () => {
-    await api.deleteCharacter({ id });
-    onDeleted();
-    dropCharacter(character);
-  });
+  const { ask, sheet } = useConfirmedAction(
+    t("delete", { returnObjects: true, name }),
+    async () => {
+      await api.deleteCharacter({ id });
+      onDeleted();
+      dropCharacter(character);
+    },
+  );
 
   return (
     <>

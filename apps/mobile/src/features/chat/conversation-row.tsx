@@ -26,7 +26,7 @@ function usePreview({ id, kind, lastMessage, unreadCount }: Conversation): Previ
   const { t } = useTranslation("chat");
   const me = useCurrentUser();
   const { outbox, drafts } = useChat();
-  const draft = useStore(drafts, (all) => all[id]?.trim());
+  const draft = useStore(drafts.store, (all) => all[id]?.trim());
   const stuck = useStore(outbox.store, ({ queue, stalled }) =>
     queue.find(({ conversationId, refusal }) => conversationId === id && (stalled || refusal)),
   );

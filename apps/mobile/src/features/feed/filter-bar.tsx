@@ -82,7 +82,9 @@ function PeriodChip({ from, to }: Pick<FeedFilters, "from" | "to">): ReactNode {
   const { t } = useTranslation("feed");
   const zone = useViewerZone();
   if (!from && !to) return null;
-  const [start, end] = [from, to].map((bound) => bound && formatInZone(bound, zone, t("period.pattern")));
+  const [start, end] = [from, to].map(
+    (bound) => bound && formatInZone(bound, zone, t("period.pattern")),
+  );
   const oneSided = start ? "period.from" : "period.until";
   const period = t(start && end ? "period.between" : oneSided, { start, end });
   return (

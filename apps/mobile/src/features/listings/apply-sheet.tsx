@@ -8,6 +8,7 @@ import { create } from "zustand";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { FormTextField } from "@/components/form-text-field";
+import { OfflineNote } from "@/components/offline-note";
 import { Sheet } from "@/components/sheet";
 import { showToast } from "@/components/toast";
 import { CharacterPicker } from "@/features/characters/character-picker";
@@ -16,7 +17,6 @@ import { useOnline } from "@/lib/connectivity";
 import { hasCode } from "@/lib/errors";
 import { useFormAction } from "@/lib/use-action";
 
-import { OfflineNote } from "@/components/offline-note";
 import { SessionTime } from "./session-time";
 import { refreshListing } from "./use-listing";
 import { adoptApplication } from "./use-my-applications";

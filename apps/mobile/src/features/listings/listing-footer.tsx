@@ -2,13 +2,13 @@ import { applyRefusal, isLive, type ListingDetail, wording } from "@tabletop/dom
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { OfflineNote } from "@/components/offline-note";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
 import { useCurrentUser } from "@/lib/current-user";
 
 import { ApplyButton } from "./apply-button";
 import { ApplicationBadge } from "./listing-badges";
-import { OfflineNote } from "@/components/offline-note";
 import { ApplicationsButton, EditButton } from "./owner-actions";
 import { PlayerActions } from "./player-actions";
 import { useWithMyApplication } from "./use-my-applications";

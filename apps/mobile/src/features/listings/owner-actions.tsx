@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, type ButtonProps } from "@/components/button";
+import { ConfirmedAction } from "@/components/confirmed-action";
 import { Row } from "@/components/stack";
 import { showToast } from "@/components/toast";
 import { api } from "@/lib/api";
@@ -11,7 +12,6 @@ import { describeError } from "@/lib/errors";
 import { goBack } from "@/lib/navigation";
 import { useAction } from "@/lib/use-action";
 
-import { ConfirmedAction } from "@/components/confirmed-action";
 import { dropFeedCard } from "./feed-cache";
 import { actionStyles } from "./player-actions";
 import { adoptListing, refreshListing } from "./use-listing";

@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Button, type ButtonProps } from "@/components/button";
+import { ConfirmedAction } from "@/components/confirmed-action";
 import { Row } from "@/components/stack";
 import { api } from "@/lib/api";
 
-import { ConfirmedAction } from "@/components/confirmed-action";
 import { adoptApplication } from "./use-my-applications";
 
 export const actionStyles = StyleSheet.create({ shared: { flexGrow: 1 } });

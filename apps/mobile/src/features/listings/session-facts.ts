@@ -26,5 +26,9 @@ export function weekdayAndTime(instant: Instant, zone: string): string {
 /** Such as "9 Jan", with the year when it is not this one. */
 export function shortDate(instant: Instant, zone: string, now: number): string {
   const thisYear = wallTimeAt(instant, zone).year === wallTimeAt(now, zone).year;
-  return formatInZone(instant, zone, i18n.t(`listings:timePattern.${thisYear ? "thisYear" : "otherYear"}`));
+  return formatInZone(
+    instant,
+    zone,
+    i18n.t(`listings:timePattern.${thisYear ? "thisYear" : "otherYear"}`),
+  );
 }

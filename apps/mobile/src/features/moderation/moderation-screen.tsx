@@ -48,7 +48,13 @@ export function ModerationScreen(): ReactNode {
         />
       }
     >
-      <Row role="radiogroup" aria-label={t("panel.sections")} wrap rowGap="none" style={styles.sections}>
+      <Row
+        role="radiogroup"
+        aria-label={t("panel.sections")}
+        wrap
+        rowGap="none"
+        style={styles.sections}
+      >
         {SECTIONS.map((name) => (
           <SelectableChip
             key={name}

@@ -48,18 +48,20 @@ export function useReportContent(target: Target, onClose: () => void): SheetCont
 
   return {
     title: t(`report.title.${target.type}`),
-    footer: (<Button label={t("report.submit")} busy={report.busy} onPress={report.submit} />),
-    children: (<>
-      <Text color="secondary">{t(`report.intro.${target.type}`)}</Text>
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label={t("report.reason")}
-        placeholder={t("report.placeholder")}
-        limit={limits.reason.max}
-        multiline
-      />
-      <ErrorBanner error={report.error} />
-</>),
+    footer: <Button label={t("report.submit")} busy={report.busy} onPress={report.submit} />,
+    children: (
+      <>
+        <Text color="secondary">{t(`report.intro.${target.type}`)}</Text>
+        <FormTextField
+          control={form.control}
+          name="reason"
+          label={t("report.reason")}
+          placeholder={t("report.placeholder")}
+          limit={limits.reason.max}
+          multiline
+        />
+        <ErrorBanner error={report.error} />
+      </>
+    ),
   };
 }

@@ -10,8 +10,8 @@ import { SectionHeading } from "@/components/section-heading";
 import { Column } from "@/components/stack";
 import { Text } from "@/components/text";
 import { spacing } from "@/constants/theme";
-import { logOut } from "@/lib/log-out";
 import { useCurrentUser, useViewerZone } from "@/lib/current-user";
+import { logOut } from "@/lib/log-out";
 
 import { DeleteAccountSheet } from "./delete-account-sheet";
 import { NotificationSwitch } from "./notification-switch";

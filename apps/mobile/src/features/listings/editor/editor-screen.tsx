@@ -9,6 +9,7 @@ import { Keyboard, type ScrollView, StyleSheet, View } from "react-native";
 import { Button } from "@/components/button";
 import { ErrorBanner } from "@/components/error-banner";
 import { LoadingState } from "@/components/list-states";
+import { OfflineNote } from "@/components/offline-note";
 import { Screen, ScrollScreen } from "@/components/screen";
 import { showToast } from "@/components/toast";
 import { useDiscardGuard } from "@/components/use-discard-guard";
@@ -23,7 +24,6 @@ import { useReducedMotion } from "@/lib/use-reduced-motion";
 import { requireVerified } from "@/lib/verify-prompt";
 
 import { ListingGate } from "../listing-gate";
-import { OfflineNote } from "@/components/offline-note";
 import { adoptListing } from "../use-listing";
 import { changesTo, draftOf, draftSchema, newDraft } from "./listing-draft";
 import { ListingFields } from "./listing-fields";
