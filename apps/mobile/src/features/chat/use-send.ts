@@ -1,7 +1,6 @@
 import { toIso } from "@tabletop/domain";
-import { getRandomBytes } from "expo-crypto";
-import { v4 as uuid } from "uuid";
 
+import { newClientId } from "@/lib/client-id";
 import { requireVerified } from "@/lib/verify-prompt";
 
 import { useChat } from "./chat-provider";
@@ -11,7 +10,7 @@ export function useSend(conversationId: string): (body: string) => void {
   const { outbox } = useChat();
   return (body) => {
     if (!requireVerified()) return;
-    const clientId = uuid({ random: getRandomBytes(16) });
+    const clientId = newClientId();
     outbox.add({ conversationId, clientId, body, createdAt: toIso(Date.now()) });
   };
 }
