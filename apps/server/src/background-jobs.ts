@@ -3,7 +3,7 @@ import { millisecondsInHour, millisecondsInMinute, millisecondsInSecond } from "
 import type { Context } from "./context";
 import { keepEmbeddedTidy } from "./database/embedded/upkeep";
 import { forgetExpiredTokens } from "./features/accounts/logins";
-import { hangUpEndedLogins } from "./features/accounts/socket-logins";
+import { checkSocketLogins } from "./features/accounts/socket-logins";
 import { eraseDueAccounts } from "./features/erasure/due-erasures";
 import { moveSessionsOn } from "./features/listings/next-sessions";
 import { sendDueMail } from "./mail/mail-queue";
@@ -26,7 +26,7 @@ export function startJobs(context: Context, postman: Postman): Jobs {
       moveSessionsOn(context),
     ),
     sockets: recurring("Checking logins", 30 * millisecondsInSecond, log, () =>
-      hangUpEndedLogins(context),
+      checkSocketLogins(context),
     ),
     tokens: recurring("Forgetting old tokens", millisecondsInHour, log, () =>
       forgetExpiredTokens(context),

@@ -66,10 +66,6 @@ const settingsSchema = z
   .refine((given) => !given.SMTP_URL || given.PUBLIC_URL, {
     path: ["PUBLIC_URL"],
     error: "is required with SMTP_URL",
-  })
-  .refine((given) => !given.SMTP_URL || given.MAIL_FROM, {
-    path: ["MAIL_FROM"],
-    error: "is required with SMTP_URL",
   });
 
 export type Settings = z.output<typeof settingsSchema>;

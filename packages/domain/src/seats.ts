@@ -20,8 +20,10 @@ export function listingStatus(
 }
 
 /** A live application stops its player from applying to the same listing again. */
+export const liveStatuses = ["pending", "accepted"] as const;
+
 export function isLive(application: { status: ApplicationStatus } | null | undefined): boolean {
-  return application?.status === "pending" || application?.status === "accepted";
+  return liveStatuses.some((status) => status === application?.status);
 }
 
 export type ApplyRefusal = "own_listing" | "already_applied" | "listing_full" | "listing_closed";

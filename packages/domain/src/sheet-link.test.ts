@@ -27,6 +27,16 @@ test.each([
   "sheet:https://www.dndbeyond.com/characters/123",
   "'dndbeyond.com/characters/00123'",
   "dndbeyond.com/characters/123 or ddb.ac/characters/123",
+  "here,https://ddb.ac/characters/123",
+  "here,ddb.ac/characters/123",
+  "Thorin—https://ddb.ac/characters/123—my dwarf",
+  "like this?https://ddb.ac/characters/123",
+  "https://ddb.ac/characters/123,thanks",
+  "https://ddb.ac/characters/123.Thanks!",
+  "_https://ddb.ac/characters/123_",
+  "**_ddb.ac/characters/123_**",
+  "//ddb.ac/characters/123",
+  "https://ddb.ac/characters/123?from=https://ddb.ac/characters/456",
 ])("reads the id in %j", (pasted) => {
   expect(sheetIdFrom(pasted)).toBe("123");
 });
@@ -48,6 +58,15 @@ test.each([
   "https://www.dndbeyond.com/characters/1234567890123456789",
   "dndbeyond.com/characters/123 dndbeyond.com/characters/456",
   "123",
+  "example.org?next=https://ddb.ac/characters/123",
+  "example.org#ddb.ac/characters/123",
+  "https://example.org/a,https://ddb.ac/characters/123",
+  "here,https://not-ddb.ac/characters/123",
+  "not-ddb.ac/characters/123",
+  "not_ddb.ac/characters/123",
+  "example.org.ddb.ac/characters/123",
+  "https://ddb.ac/characters/123.456",
+  "ddb.ac/characters/123,https://ddb.ac/characters/456",
 ])("refuses %j", (pasted) => {
   expect(() => sheetIdFrom(pasted)).toThrow(refusal);
 });

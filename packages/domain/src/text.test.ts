@@ -70,6 +70,24 @@ test.each(Object.keys(catalogue))(
   },
 );
 
+test.each([
+  ["D&D 5.5e", "D&D 5e"],
+  ["DnD 5.5e", "D&D 5e"],
+  ["Dungeons & Dragons 5th Edition", "D&D 5e"],
+  ["Dungeons and Dragons (Fifth Edition)", "D&D 5e"],
+  ["D&D 5e (2024)", "D&D 5e"],
+  ["Dungeons & Dragons 3.5 Edition", "D&D 3.5e"],
+  ["Pathfinder 2nd Edition", "Pathfinder 2e"],
+  ["PF 1st ed.", "Pathfinder 1e"],
+  ["Call of Cthulhu 7th Edition", "Call of Cthulhu"],
+  ["Cthulhu 7th", "Call of Cthulhu"],
+  ["Vampire: The Masquerade 5th Edition", "Vampire: The Masquerade"],
+  ["Dungeons & Dragons 4th Edition", "Dungeons & Dragons 4th Edition"],
+  ["AD&D 2e", "AD&D 2e"],
+])("the system %s is stored as %s", (typed, name) => {
+  expect(catalogueName("system", typed)).toBe(name);
+});
+
 test("names outside the catalogue keep their spelling and stay apart", () => {
   expect(catalogueName("system", "Mork Borg")).toBe("Mörk Borg");
   const others = ["constructor", "ソード・ワールド", "D&D 4e", "???", "!!!"];

@@ -21,7 +21,6 @@ export function isAddressRefused(error: unknown): boolean {
 /** Sends through SMTP_URL; without one, writes the mail to the data folder and prints its link. */
 export function createPostman(context: Context, publicUrl: () => string, output: Output): Postman {
   const { SMTP_URL, MAIL_FROM, DATA_DIR } = context.settings;
-  const from = MAIL_FROM ?? { name: t("sender"), address: "no-reply@localhost" };
   const smtp =
     SMTP_URL &&
     createTransport({
@@ -36,7 +35,7 @@ export function createPostman(context: Context, publicUrl: () => string, output:
     const link = `${publicUrl()}/app/${kind}?token=${await issueLinkToken(context, userId, kind)}`;
     // No display name: anyone can sign up with a stranger's address, and must not get to write to them.
     const mail = {
-      from,
+      from: MAIL_FROM ?? { name: t("sender"), address: `no-reply@${new URL(link).hostname}` },
       to: { name: "", address },
       subject: t(`${kind}.subject`),
       text: t(`${kind}.text`, { link, lifetime: t("hours", { count: linkHours[kind] }) }),

@@ -118,6 +118,17 @@ describe("SMTP", () => {
     await server.jobs.mail.wake();
   }
 
+  test("without MAIL_FROM, mail comes from no-reply at the public host", async () => {
+    const inbox = await smtpInbox();
+    const server = await serverForThisTest({
+      SMTP_URL: inbox.url,
+      PUBLIC_URL: "https://games.example.org:8443/play",
+    });
+    await server.signUp({ verified: false });
+    await eventually(() => expect(inbox.received).toHaveLength(1));
+    expect(inbox.received[0].from.value[0].address).toBe("no-reply@games.example.org");
+  });
+
   test("mail waits out an outage and a restart, then arrives once with a link that works", async () => {
     const inbox = await smtpInbox();
     const relay = await relayTo(inbox.url);

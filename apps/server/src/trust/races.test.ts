@@ -1,7 +1,11 @@
 import fc from "fast-check";
-import { beforeAll, expect, test } from "vitest";
+import pg from "pg";
+import { beforeAll, expect, onTestFinished, test } from "vitest";
 
 import { expectSeatsToAgree, outcome, tally, times } from "../testing/checks";
+import { eventually } from "../testing/eventually";
+import { runSql } from "../testing/run-sql";
+import { postgresUrl } from "../testing/storage";
 import { serverForTests } from "../testing/test-server";
 
 // The embedded engine takes one transaction at a time, so these bite hardest on PostgreSQL.
@@ -72,6 +76,37 @@ test.each([
     const [latest] = await expectSeatsToAgree(gm, listing.id);
     expect([...outcomes, latest.status].join(" ")).toBeOneOf(endings);
   }
+});
+
+test.runIf(postgresUrl).each([
+  ["closing", (listing) => change(listing, { status: "closed" })],
+  ["deleting", (listing) => gm.api.deleteListing(listing)],
+])("%s locks conversations in id order, as the message writer does", async (_name, end) => {
+  const listing = await gm.post();
+  const [seated, ...waiting] = players;
+  const ids = [(await gm.api.acceptApplication(await seated.applyTo(listing))).conversationId];
+  for (const player of waiting) {
+    await player.applyTo(listing);
+    ids.push((await player.botConversation()).id);
+  }
+  const { DATABASE_URL } = server.storage;
+  const writer = new pg.Client(DATABASE_URL);
+  await writer.connect();
+  onTestFinished(() => writer.end());
+  const lock = (id) =>
+    writer.query("select from conversations where id = $1 for no key update nowait", [id]);
+  const [first, ...later] = ids.toSorted((one, other) => (one < other ? -1 : 1));
+  const blocked =
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+  await writer.query("begin");
+  await lock(first);
+  const ending = outcome(end(listing));
+  await eventually(async () => expect(await runSql(DATABASE_URL, blocked)).toHaveLength(1));
+  for (const id of later) await lock(id);
+  await writer.query("commit");
+
+  expect(await ending).toBe("ok");
 });
 
 test("after any mix of calls made at once, seats, statuses and party members agree", async () => {

@@ -126,7 +126,7 @@ export type ServerEvents = {
   "read:update": (change: { conversationId: string; userId: string; seq: number }) => void;
   "application:update": (change: { listingId: string }) => void;
   "conversation:update": (change: { conversationId: string }) => void;
-  /** To everyone, so that cached pages drop the listing at once. */
+  /** To everyone, when a moderator hides it or its GM asks to be deleted, so that cached pages drop it. */
   "listing:hidden": (change: { listingId: string; hidden: boolean }) => void;
   /** To one user's devices, when their own account changes: verified, a frame, a reset. */
   "account:update": () => void;

@@ -95,7 +95,12 @@ function catalogued(kind: CatalogueKind): z.ZodString {
   return line(kind, limits.catalogueName).overwrite((typed) => catalogueName(kind, typed));
 }
 
-const tone = catalogued("tone").toLowerCase();
+/** Tones are filtered as they are stored, so a free one gets one spelling: lower case, with spaces. */
+const tone = line("tone", limits.catalogueName)
+  .toLowerCase()
+  .overwrite((typed) =>
+    catalogueName("tone", typed.replace(/[\s\p{Pd}_]+/gu, " ").trim() || typed),
+  );
 
 export const listingInput = z.object({
   title: line("title", limits.title),
@@ -113,6 +118,9 @@ export const listingInput = z.object({
   description: paragraph("description", limits.description),
 });
 export type ListingInput = z.infer<typeof listingInput>;
+
+/** Posting again with the same `clientId` updates the listing that it made, and makes no other. */
+export const newListingInput = listingInput.extend({ clientId: id.optional() });
 
 export const listingChanges = listingInput.extend({ status: z.enum(["open", "closed"]) }).partial();
 export type ListingChanges = z.infer<typeof listingChanges>;

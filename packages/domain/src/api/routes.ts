@@ -9,7 +9,7 @@ import {
   feedQuery,
   listingChanges,
   listingDetail,
-  listingInput,
+  newListingInput,
 } from "./listings";
 import {
   awardInput,
@@ -81,7 +81,7 @@ export const routes = {
 
   getFeed: { at: "GET /listings", access: "signedIn", query: feedQuery, gives: feedPage },
   getListing: { at: "GET /listings/:id", access: "signedIn", gives: listingDetail },
-  createListing: { at: "POST /listings", access: "verified", body: listingInput, gives: listingDetail, creates: true },
+  createListing: { at: "POST /listings", access: "verified", body: newListingInput, gives: listingDetail, creates: true },
   updateListing: { at: "PATCH /listings/:id", access: "verified", body: listingChanges, gives: listingDetail },
   deleteListing: { at: "DELETE /listings/:id", access: "verified" },
 
@@ -130,7 +130,7 @@ type Upload<R, Bytes> = R extends { upload: true } ? { body: Bytes } : unknown;
 export type RouteArguments<Name extends RouteName, R = Spec<Name>> = IdPart<R> &
   Partial<QueryPart<R>> &
   SentBody<R> &
-  Upload<R, Blob>;
+  Upload<R, Blob | ArrayBuffer>;
 
 /** What a handler receives, checked and tidied. */
 export type RouteInput<Name extends RouteName, R = Spec<Name>> = IdPart<R> &

@@ -230,19 +230,32 @@ describe("logins", () => {
     expect(await outcome(tablet.api.getStatus())).toBe("ok");
   });
 
-  test("a token lapses after 90 days without use, and its socket is closed", async () => {
-    const used = await server.signUp();
-    const unused = await server.logIn(used);
-    const { socket } = await unused.connect();
+  test("a token lapses after 90 days without a call or a connected socket", async () => {
+    const calling = await server.signUp();
+    const [listening, unused] = [await server.logIn(calling), await server.logIn(calling)];
+    const { socket } = await listening.connect();
 
     server.clock.advance(89 * millisecondsInDay);
-    await used.api.getStatus();
+    await calling.api.getStatus();
+    await server.jobs.sockets.wake();
     server.clock.advance(millisecondsInDay);
     await server.jobs.sockets.wake();
     await server.jobs.tokens.wake();
 
-    expect(await outcome(used.api.getStatus())).toBe("ok");
+    expect(socket.connected).toBe(true);
+    expect(await outcome(calling.api.getStatus())).toBe("ok");
+    expect(await outcome(listening.api.getStatus())).toBe("ok");
     expect(await outcome(unused.api.getStatus())).toBe("unauthenticated");
+  });
+
+  test("a socket does not revive a token that has lapsed, and is closed", async () => {
+    const person = await server.signUp();
+    const { socket } = await person.connect();
+
+    server.clock.advance(90 * millisecondsInDay);
+    await server.jobs.sockets.wake();
+
+    expect(await outcome(person.api.getStatus())).toBe("unauthenticated");
     await eventually(() => expect(socket.connected).toBe(false));
   });
 

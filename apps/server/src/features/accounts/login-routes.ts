@@ -6,9 +6,11 @@ import { inTransaction, nowIso } from "../../context";
 import { users } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
 import { queueMail } from "../../mail/mail-queue";
+import { graceCutoff } from "../erasure/deletion-grace";
+import { eraseIfDue } from "../erasure/due-erasures";
 import { ownUser } from "../users/own-user";
-import { graceCutoff } from "./deletion-grace";
 import { endEveryLogin, endLogin, startLogin } from "./logins";
+import { setPresent } from "./presence";
 
 export const loginRoutes: Handlers<
   "signUp" | "logIn" | "getStatus" | "logOut" | "requestDeletion"
@@ -16,6 +18,8 @@ export const loginRoutes: Handlers<
   async signUp(context, { body: { password, ...account }, ip }) {
     await context.rateLimits.spend("signUpsPerAddress", ip);
     const passwordHash = await hash(password);
+    // An address is free from the moment its account is due, not from the next hourly erasure.
+    await eraseIfDue(context, eq(users.email, account.email));
     return inTransaction(context, async (tx) => {
       const [created] = await tx.db
         .insert(users)
@@ -50,8 +54,7 @@ export const loginRoutes: Handlers<
       ) {
         throw new ApiError("wrong_credentials");
       }
-      if (requestedAt)
-        await tx.db.update(users).set({ deletionRequestedAt: null }).where(isAccount);
+      if (requestedAt) await setPresent(tx, account.id, true);
       return {
         token: await startLogin(tx, account.id),
         user: await ownUser(tx, account.id),
@@ -66,10 +69,7 @@ export const loginRoutes: Handlers<
 
   requestDeletion: (context, { viewer }) =>
     inTransaction(context, async (tx) => {
-      await tx.db
-        .update(users)
-        .set({ deletionRequestedAt: nowIso(tx) })
-        .where(eq(users.id, viewer.id));
+      await setPresent(tx, viewer.id, false);
       await endEveryLogin(tx, viewer.id);
     }),
 };

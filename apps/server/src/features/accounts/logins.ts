@@ -15,6 +15,24 @@ function lapsedBefore(context: Context): string {
   return toIso(context.now() - limits.loginIdleDays * millisecondsInDay);
 }
 
+function staleBefore(context: Context): string {
+  return toIso(context.now() - useResolutionMs);
+}
+
+/** Puts off the lapse of these logins. One that has lapsed stays lapsed. */
+export async function recordUse(context: Context, loginIds: string[]): Promise<void> {
+  await context.db
+    .update(logins)
+    .set({ lastUsedAt: nowIso(context) })
+    .where(
+      and(
+        isAnyOf(logins.id, loginIds),
+        gt(logins.lastUsedAt, lapsedBefore(context)),
+        lte(logins.lastUsedAt, staleBefore(context)),
+      ),
+    );
+}
+
 export async function startLogin(context: Context, userId: string): Promise<string> {
   const token = newToken();
   await context.db
@@ -33,8 +51,7 @@ const viewerByToken = preparedOnce((db) =>
         eq(logins.tokenHash, sql.placeholder("tokenHash")),
         gt(logins.lastUsedAt, sql.placeholder("lapsedBefore")),
       ),
-    )
-    .prepare("viewer_by_token"),
+    ),
 );
 
 /** Who holds this bearer token; throws `unauthenticated`. */
@@ -44,12 +61,7 @@ export async function findViewer(context: Context, token: string): Promise<Viewe
     lapsedBefore: lapsedBefore(context),
   });
   if (!viewer) throw new ApiError("unauthenticated");
-  if (context.now() - Date.parse(viewer.lastUsedAt) > useResolutionMs) {
-    await context.db
-      .update(logins)
-      .set({ lastUsedAt: nowIso(context) })
-      .where(eq(logins.id, viewer.loginId));
-  }
+  if (viewer.lastUsedAt <= staleBefore(context)) await recordUse(context, [viewer.loginId]);
   return viewer;
 }
 

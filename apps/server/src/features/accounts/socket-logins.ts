@@ -3,7 +3,7 @@ import type { Socket } from "socket.io";
 import type { Context } from "../../context";
 import { toApiError } from "../../http/failures";
 import type { SocketLogin } from "../../realtime/realtime";
-import { endedLogins, findViewer } from "./logins";
+import { endedLogins, findViewer, recordUse } from "./logins";
 
 function hangUpIfEnded(context: Context, loginIds: string[]): Promise<void> {
   return endedLogins(context, loginIds).then((ended) => ended.forEach(context.realtime.hangUp));
@@ -37,12 +37,12 @@ export function guardSockets(context: Context): void {
   });
 }
 
-/** Closes sockets whose login has lapsed, or whose logout this server did not hear of. */
-export async function hangUpEndedLogins(context: Context): Promise<void> {
-  const sockets = [...context.realtime.io.sockets.sockets.values()];
-  if (sockets.length > 0)
-    await hangUpIfEnded(
-      context,
-      sockets.map(({ data }) => data.loginId),
-    );
+/** Closes sockets whose logout this server did not hear of, and counts the others as use of their login. */
+export async function checkSocketLogins(context: Context): Promise<void> {
+  const loginIds = [...context.realtime.io.sockets.sockets.values()].map(
+    ({ data }) => data.loginId,
+  );
+  if (loginIds.length === 0) return;
+  await hangUpIfEnded(context, loginIds);
+  await recordUse(context, loginIds);
 }

@@ -5,6 +5,7 @@ import { announce, inTransaction, nowIso, type Context } from "../../context";
 import { found } from "../../database/queries";
 import { applications, characters, listings } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
+import { isOwnCharacter } from "../characters/character-access";
 import { lockListing, requireGm } from "../listings/listing-access";
 import { listingCards } from "../listings/listing-cards";
 import { refuseIfBlocked } from "../users/blocks";
@@ -28,7 +29,7 @@ async function requireOwnCharacter(
   const owned = await tx.db
     .select({ id: characters.id })
     .from(characters)
-    .where(and(eq(characters.id, characterId), eq(characters.ownerId, ownerId)))
+    .where(isOwnCharacter(ownerId, characterId))
     .for("key share");
   if (owned.length === 0)
     throw new ApiError("invalid", {

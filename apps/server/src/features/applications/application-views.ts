@@ -1,12 +1,12 @@
 import type { Application } from "@tabletop/domain";
-import { desc, eq, sql, type SQL } from "drizzle-orm";
+import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { subquery } from "../../database/queries";
 import { applications, characters } from "../../database/schema";
-import { isPublicCharacter, toCharacter } from "../characters/character-view";
+import { characterSeenBy } from "../characters/character-view";
 import { listingCardsById } from "../listings/listing-cards";
-import { publicUserOf } from "../users/public-user";
+import { isPresent, publicUserOf } from "../users/public-user";
 
 /** The applications that match `where`, newest first. The caller has checked who may read them. */
 export async function applicationViews(
@@ -24,7 +24,10 @@ export async function applicationViews(
       ),
     })
     .from(applications)
-    .leftJoin(characters, eq(characters.id, applications.characterId))
+    .leftJoin(
+      characters,
+      and(eq(characters.id, applications.characterId), isPresent(applications.playerId)),
+    )
     .where(where)
     .orderBy(desc(applications.position));
   const cards = await listingCardsById(
@@ -35,10 +38,7 @@ export async function applicationViews(
   return rows.map(({ application, character, player, partyId }) => ({
     ...application,
     player,
-    character:
-      character && (character.ownerId === viewerId || isPublicCharacter(character))
-        ? toCharacter(character)
-        : null,
+    character: character && characterSeenBy(viewerId, character),
     listing: cards.get(application.listingId) ?? null,
     conversationId: application.status === "accepted" ? partyId : null,
   }));

@@ -153,7 +153,10 @@ describe("seats", () => {
     const { gm, listing, applications } = await server.formParty();
     const pending = await (await server.signUp()).applyTo(listing);
     expect(await outcome(gm.api.declineApplication(applications[0]))).toBe("already_decided");
-    expect(await outcome(gm.api.removePlayer(pending))).toBe("already_decided");
+    await expect(gm.api.removePlayer(pending)).rejects.toMatchObject({
+      code: "already_decided",
+      message: expect.stringContaining("isn't in the party yet"),
+    });
   });
 });
 

@@ -1,4 +1,10 @@
-import { ApiError, openSeats, type ApplicationStatus } from "@tabletop/domain";
+import {
+  ApiError,
+  liveStatuses,
+  openSeats,
+  wording,
+  type ApplicationStatus,
+} from "@tabletop/domain";
 import { eq, sql } from "drizzle-orm";
 
 import { announce, nowIso, type Context } from "../../context";
@@ -11,7 +17,7 @@ import { isPresent } from "../users/public-user";
 
 type Rule = {
   by: "gm" | "player";
-  from: ApplicationStatus[];
+  from: readonly ApplicationStatus[];
   to: ApplicationStatus;
   notice?: "accepted" | "declined" | "removed";
 };
@@ -20,7 +26,7 @@ const rules = {
   accept: { by: "gm", from: ["pending"], to: "accepted", notice: "accepted" },
   decline: { by: "gm", from: ["pending"], to: "declined", notice: "declined" },
   remove: { by: "gm", from: ["accepted"], to: "declined", notice: "removed" },
-  withdraw: { by: "player", from: ["pending", "accepted"], to: "withdrawn" },
+  withdraw: { by: "player", from: liveStatuses, to: "withdrawn" },
 } satisfies Record<string, Rule>;
 
 export type Decision = keyof typeof rules;
@@ -79,7 +85,10 @@ export async function decide(
   const { playerId } = application;
   if (viewerId !== (rule.by === "gm" ? listing.gmId : playerId)) throw new ApiError("forbidden");
   if (rule.by === "gm" && listing.deletedAt) throw new ApiError("not_found");
-  if (!rule.from.includes(application.status)) throw new ApiError("already_decided");
+  if (!rule.from.includes(application.status)) {
+    const message = application.status === "pending" ? wording("problem", "notSeated") : undefined;
+    throw new ApiError("already_decided", { message });
+  }
 
   if (rule.to === "accepted") {
     if (!playerPresent) throw new ApiError("not_found");

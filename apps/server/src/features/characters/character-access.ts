@@ -17,7 +17,9 @@ export function isOwnCharacter(ownerId: string, characterId: string): SQL | unde
 export async function addCharacter(tx: Context, character: NewCharacter): Promise<CharacterRow> {
   const max = limits.charactersPerUser;
   if ((await tx.db.$count(characters, eq(characters.ownerId, character.ownerId))) >= max)
-    throw new ApiError("invalid", { message: wording("problem", "tooManyCharacters", { max }) });
+    throw new ApiError("invalid", {
+      fields: { characters: wording("problem", "tooManyCharacters", { max }) },
+    });
   return found(
     await tx.db
       .insert(characters)

@@ -5,7 +5,7 @@ import { found } from "../../database/queries";
 import { characters } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
 import { deleteImage } from "../images/image-store";
-import { lockUser } from "../profiles/user-access";
+import { lockUser } from "../users/user-access";
 import { addCharacter, changeCharacter, isOwnCharacter } from "./character-access";
 import { toCharacter } from "./character-view";
 import { syncCharacter } from "./sync";

@@ -2,6 +2,7 @@ import { limits, toIso, type Character } from "@tabletop/domain";
 import { millisecondsInMinute } from "date-fns/constants";
 
 import type { characters } from "../../database/schema";
+import { imagesPath } from "../images/image-store";
 
 export type CharacterRow = typeof characters.$inferSelect;
 
@@ -11,16 +12,19 @@ function nextSyncAt({ syncTriedAt, lastSyncedAt, syncStatus }: CharacterRow): st
   return toIso(Date.parse(syncTriedAt) + limits.syncWaitMin * millisecondsInMinute);
 }
 
-/** Others see a linked character only once it has synced. */
-export function isPublicCharacter(row: CharacterRow): boolean {
-  return row.source === "manual" || row.lastSyncedAt !== null;
-}
-
 export function toCharacter(row: CharacterRow): Character {
   return {
     ...row,
-    artUrl: row.artId && `/images/${row.artId}`,
+    artUrl: row.artId && imagesPath + row.artId,
     sourceUrl: row.externalId && `https://www.dndbeyond.com/characters/${row.externalId}`,
     nextSyncAt: nextSyncAt(row),
   };
+}
+
+/** Others see nothing of a link until it has synced: only what was typed, if anything was. */
+export function characterSeenBy(viewerId: string, row: CharacterRow): Character | null {
+  if (row.ownerId === viewerId || row.lastSyncedAt) return toCharacter(row);
+  return row.source === "manual"
+    ? toCharacter({ ...row, externalId: null, syncStatus: "ok" })
+    : null;
 }

@@ -47,5 +47,7 @@ test("the cap holds against requests made at once", async () => {
   const owner = await server.signUp();
   for (let count = 0; count < limits.charactersPerUser - 3; count++) await create(owner);
   expect(await tally(times(8, () => create(owner)))).toEqual({ ok: 3, invalid: 5 });
-  await expect(create(owner)).rejects.toThrow("at most 100 characters");
+  await expect(create(owner)).rejects.toMatchObject({
+    fields: { characters: expect.stringContaining("at most 100 characters") },
+  });
 });

@@ -52,6 +52,12 @@ describe("outcomes", () => {
     expect(await charactersOf(owner, await server.signUp())).toEqual([character]);
   });
 
+  test("a link is found in the text that runs into it", async () => {
+    const [{ api }, sheetId] = [await server.signUp(), published()];
+    const body = { url: `Thorin—${sheetLink(sheetId)},thanks` };
+    expect(await api.syncCharacter({ body })).toMatchObject({ sourceUrl: sheetLink(sheetId) });
+  });
+
   test("a foreign link saves nothing and asks nobody", async () => {
     const [owner, asked] = [await server.signUp(), site.requests.length];
     const body = { url: "https://dndbeyond.com.example.org/characters/1001" };
@@ -104,11 +110,18 @@ describe("outcomes", () => {
 
   test("a typed character stays on the profile until its link has synced", async () => {
     const [owner, other, sheetId] = [await server.signUp(), await server.signUp(), published()];
-    const { id } = await owner.api.createCharacter({ body: { name: "Typed" } });
+    const typed = await owner.api.createCharacter({ body: { name: "Typed" } });
+    const { id } = typed;
     expect(await outcome(sync(other, sheetId, id))).toBe("not_found");
     site.dropConnection(sheetId);
     await sync(owner, sheetId, id);
-    expect(await charactersOf(owner, other)).toMatchObject([{ id, name: "Typed" }]);
+    expect(await charactersOf(owner, other)).toEqual([typed]);
+    expect(await charactersOf(owner, owner)).toMatchObject([
+      { sourceUrl: sheetLink(sheetId), syncStatus: "failed" },
+    ]);
+    const listing = await other.post({ firstSessionAt: "2028-01-01T00:00:00Z" });
+    await owner.api.apply({ id: listing.id, body: { characterId: id } });
+    expect((await other.api.listApplications(listing)).items[0].character).toEqual(typed);
 
     site.publish(sheetId);
     expect(await sync(owner, sheetId)).toMatchObject({
@@ -132,6 +145,73 @@ describe("outcomes", () => {
     expect(await syncing).toBe("not_found");
     expect(await charactersOf(owner, owner)).toEqual([]);
     expect((await download(server, character.artUrl)).status).toBe(404);
+  });
+});
+
+describe("another link for a character", () => {
+  test("that fails leaves the old link and data, and the old link still names it", async () => {
+    const { owner, sheetId, character } = await synced();
+    waitOut();
+    expect(await sync(owner, 404, character.id)).toEqual({
+      ...character,
+      syncStatus: "failed",
+      nextSyncAt: expect.any(String),
+    });
+    waitOut();
+    await sync(owner, sheetId);
+    expect(await charactersOf(owner, owner)).toMatchObject([
+      { id: character.id, syncStatus: "ok" },
+    ]);
+  });
+
+  test("that is private leaves the old link, and takes over at once when made public", async () => {
+    const [{ owner, character }, otherId] = [await synced(), published()];
+    waitOut();
+    site.makePrivate(otherId);
+    expect(await sync(owner, otherId, character.id)).toEqual({
+      ...character,
+      syncStatus: "private",
+      nextSyncAt: null,
+    });
+    site.publish(otherId, sampleSheet({ name: "Brakka" }));
+    expect(await sync(owner, otherId, character.id)).toMatchObject({
+      id: character.id,
+      name: "Brakka",
+      sourceUrl: sheetLink(otherId),
+    });
+  });
+
+  test("corrects a mistyped first one at once", async () => {
+    const owner = await server.signUp();
+    const { id } = await sync(owner, 404);
+    expect(await sync(owner, 405, id)).toMatchObject({ name: "Character 405", externalId: "405" });
+    expect(await sync(owner, published(), id)).toMatchObject({ id, syncStatus: "ok" });
+  });
+
+  test("whose art fails does not keep the old sheet's", async () => {
+    const { owner, character } = await synced();
+    waitOut();
+    const relinked = await sync(owner, withArt("https://www.dndbeyond.com/gone.png"), character.id);
+    expect(relinked).toMatchObject({ id: character.id, syncStatus: "ok", artUrl: null });
+    expect((await download(server, character.artUrl)).status).toBe(404);
+  });
+
+  test("that a second character takes meanwhile stays with that one", async () => {
+    const [{ owner, sheetId, character }, otherId] = [await synced(), published()];
+    let held;
+    site.answer(sheetPath(otherId), (response) => (held = response));
+    waitOut();
+    const relinking = sync(owner, otherId, character.id);
+    await eventually(() => expect(held).toBeDefined());
+    site.publish(otherId);
+    const second = await sync(owner, otherId);
+    held.end(JSON.stringify({ success: true, data: sampleSheet() }));
+
+    expect(await relinking).toEqual(second);
+    expect((await charactersOf(owner, owner)).map(({ externalId }) => Number(externalId))).toEqual([
+      sheetId,
+      otherId,
+    ]);
   });
 });
 

@@ -1,11 +1,12 @@
-import { ApiError, wording, type Conversation } from "@tabletop/domain";
-import { and, eq, isNull, sql } from "drizzle-orm";
+import type { Conversation } from "@tabletop/domain";
+import { eq, sql } from "drizzle-orm";
 
 import { announce, inTransaction, nowIso, type Context } from "../../context";
 import { found } from "../../database/queries";
-import { conversations, memberships, users } from "../../database/schema";
+import { conversations, memberships } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
 import { refuseIfBlocked } from "../users/blocks";
+import { presentUser, refuseIfSelf } from "../users/user-access";
 import { conversationViews } from "./conversation-views";
 import { historyPage } from "./history";
 import { findDirect, isMembership, startDirect } from "./membership";
@@ -28,15 +29,9 @@ export const chatRoutes: Handlers<
   getConversation: (context, { viewer, id }) => view(context, viewer.id, id),
 
   async openDirect(context, { viewer, body: { userId } }) {
-    if (userId === viewer.id)
-      throw new ApiError("invalid", { fields: { userId: wording("problem", "yourself") } });
+    refuseIfSelf(userId, viewer.id);
     const conversationId = await inTransaction(context, async (tx) => {
-      found(
-        await tx.db
-          .select({ id: users.id })
-          .from(users)
-          .where(and(eq(users.id, userId), isNull(users.deletionRequestedAt))),
-      );
+      await presentUser(tx, userId);
       await refuseIfBlocked(tx, viewer.id, userId);
       const existing = await findDirect(tx, viewer.id, userId);
       if (existing) return existing;

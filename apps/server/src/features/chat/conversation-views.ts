@@ -7,6 +7,7 @@ import { conversations, listings, memberships, messages } from "../../database/s
 import { isBlocked } from "../users/blocks";
 import { botId, publicUserOf } from "../users/public-user";
 import { findMessages } from "./message-views";
+import { partyTitle } from "./party-title";
 
 const members = subquery<PublicUser[]>(sql`
   select json_agg(${publicUserOf(sql`seat.user_id`)} order by seat.user_id = ${listings.gmId} desc, seat.joined_at, seat.user_id)
@@ -31,7 +32,7 @@ export async function conversationViews(
   const rows = await context.db
     .select({
       ...getTableColumns(conversations),
-      listingTitle: listings.title,
+      partyTitle: partyTitle(memberships.userId),
       gmId: listings.gmId,
       lastReadSeq: memberships.lastReadSeq,
       blocked: isBlocked(conversations.firstUserId, conversations.secondUserId),
@@ -52,7 +53,10 @@ export async function conversationViews(
   return rows
     .map((row) => ({
       ...row,
-      title: row.listingTitle ?? row.members.find(({ id }) => id !== viewerId)?.displayName ?? "",
+      title:
+        row.kind === "party"
+          ? row.partyTitle
+          : (row.members.find(({ id }) => id !== viewerId)?.displayName ?? ""),
       pinned: row.members.some(({ id }) => id === botId),
       lastMessage: lastByConversation.get(row.id) ?? null,
     }))

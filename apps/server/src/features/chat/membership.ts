@@ -32,6 +32,19 @@ export async function memberIds(context: Context, conversationId: string): Promi
   return members.map(({ userId }) => userId);
 }
 
+/**
+ * The message writer locks conversations in id order. A transaction that changes or writes to several
+ * takes them here first, in the same order, or the two can deadlock.
+ */
+export async function lockConversations(tx: Context, where: SQL | undefined): Promise<void> {
+  await tx.db
+    .select({ id: conversations.id })
+    .from(conversations)
+    .where(where)
+    .orderBy(conversations.id)
+    .for("no key update");
+}
+
 /** What was said before someone joined is theirs to read, but not unread. */
 async function addMembers(
   tx: Context,

@@ -1,5 +1,5 @@
-import { reservedNames } from "@tabletop/domain";
-import { and, eq, inArray, or, sql } from "drizzle-orm";
+import { liveStatuses, reservedNames } from "@tabletop/domain";
+import { and, eq, inArray, or, sql, type SQL } from "drizzle-orm";
 
 import { announce, nowIso, type Context } from "../../context";
 import {
@@ -15,18 +15,17 @@ import {
   reports,
   users,
 } from "../../database/schema";
-import { endEveryLogin } from "../accounts/logins";
 import { decide } from "../applications/decisions";
-import { findDirect, memberIds } from "../chat/membership";
+import { findDirect, lockConversations, memberIds } from "../chat/membership";
 import { deleteImage } from "../images/image-store";
 import { deleteListing } from "../listings/listing-lifecycle";
-import type { UserRow } from "../profiles/user-access";
 import { botId } from "../users/public-user";
+import type { UserRow } from "../users/user-access";
 
 /** Frees their seats. Every listing is locked first, so that no GM decides meanwhile. */
 async function eraseApplications(tx: Context, userId: string): Promise<void> {
   const isTheirs = eq(applications.playerId, userId);
-  const isLive = and(isTheirs, inArray(applications.status, ["pending", "accepted"]));
+  const isLive = and(isTheirs, inArray(applications.status, liveStatuses));
   const appliedTo = tx.db.select({ id: applications.listingId }).from(applications).where(isLive);
   await tx.db
     .select({ id: listings.id })
@@ -39,12 +38,22 @@ async function eraseApplications(tx: Context, userId: string): Promise<void> {
   await tx.db.update(applications).set({ message: "" }).where(isTheirs);
 }
 
+function isJoinedBy(tx: Context, userId: string): SQL {
+  const joined = tx.db
+    .select({ id: memberships.conversationId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  return inArray(conversations.id, joined);
+}
+
 async function eraseListings(tx: Context, userId: string): Promise<void> {
   const isTheirs = eq(listings.gmId, userId);
-  // The bot's notice to applicants would write the title somewhere new.
-  const unannounced = { ...tx, tellHelper: async () => {} };
-  for (const listing of await tx.db.select().from(listings).where(isTheirs).for("no key update")) {
-    if (!listing.deletedAt) await deleteListing(unannounced, listing);
+  const theirs = await tx.db.select().from(listings).where(isTheirs).for("no key update");
+  // After the listings, as everywhere, and all at once: their parties end here and the rest next.
+  await lockConversations(tx, isJoinedBy(tx, userId));
+  for (const listing of theirs) {
+    // The bot's notice to applicants would write the title somewhere new.
+    if (!listing.deletedAt) await deleteListing(tx, listing, { withNotices: false });
   }
   const hasPlayers = sql`${listings.seatsFilled} > 0`;
   await tx.db
@@ -65,14 +74,10 @@ async function eraseListings(tx: Context, userId: string): Promise<void> {
 async function endConversations(tx: Context, userId: string): Promise<void> {
   const withBot = await findDirect(tx, userId, botId);
   if (withBot) await tx.db.delete(conversations).where(eq(conversations.id, withBot));
-  const joined = tx.db
-    .select({ id: memberships.conversationId })
-    .from(memberships)
-    .where(eq(memberships.userId, userId));
   const ended = await tx.db
     .update(conversations)
     .set({ readOnly: true })
-    .where(and(inArray(conversations.id, joined), eq(conversations.kind, "direct")))
+    .where(and(isJoinedBy(tx, userId), eq(conversations.kind, "direct")))
     .returning({ conversationId: conversations.id });
   for (const change of ended)
     announce(tx, await memberIds(tx, change.conversationId), "conversation:update", change);
@@ -91,13 +96,12 @@ async function eraseBelongings(tx: Context, { id: userId, avatarId }: UserRow): 
   await db.delete(mailedTokens).where(eq(mailedTokens.userId, userId));
 }
 
-/** Erases a locked account. Its row stays, blank, as the sender of their messages to people. */
+/** Erases a locked account, whose logins ended with its request. Its row stays, blank, as the sender of their messages to people. */
 export async function eraseAccount(tx: Context, account: UserRow): Promise<void> {
   await eraseApplications(tx, account.id);
   await eraseListings(tx, account.id);
   await endConversations(tx, account.id);
   await eraseBelongings(tx, account);
-  await endEveryLogin(tx, account.id);
   await tx.db
     .update(users)
     .set({

@@ -1,13 +1,12 @@
-import { ApiError, wording, type FrameAward } from "@tabletop/domain";
+import { ApiError, type FrameAward } from "@tabletop/domain";
 import { and, eq, isNull } from "drizzle-orm";
 
 import { announce, inTransaction, nowIso, type Context } from "../../context";
 import { found } from "../../database/queries";
 import { frameAwards, frames } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
-import { changeAccount } from "../profiles/change-account";
-import { lockUser } from "../profiles/user-access";
-import { botId } from "../users/public-user";
+import { changeAccount } from "../users/change-account";
+import { lockUser, refuseIfBot } from "../users/user-access";
 import { awardViews, heldAwards } from "./awards";
 
 async function view(context: Context, awardId: string): Promise<FrameAward> {
@@ -26,8 +25,7 @@ export const frameRoutes: Handlers<"listFrames" | "listMyFrames" | "awardFrame" 
   awardFrame: (context, { viewer, body }) =>
     inTransaction(context, async (tx) => {
       const { userId, frameId } = body;
-      if (userId === botId)
-        throw new ApiError("invalid", { fields: { userId: wording("problem", "notTheBot") } });
+      refuseIfBot(userId);
       if ((await lockUser(tx, userId)).deletionRequestedAt) throw new ApiError("not_found");
       found(await tx.db.select().from(frames).where(eq(frames.id, frameId)));
       const held = (await heldAwards(tx, [userId])).find((award) => award.frameId === frameId);

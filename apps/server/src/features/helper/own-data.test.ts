@@ -197,14 +197,17 @@ describe("privacy", () => {
   });
 
   test.for([
-    ["hidden", ({ listing }) => change(listings, listing, { hidden: true })],
-    ["deleted", ({ gm, listing }) => gm.api.deleteListing(listing)],
-    ["run by someone who is leaving", ({ gm }) => gm.api.requestDeletion()],
-  ])("no answer names a listing that is %s", async ([, takeAway]) => {
+    ["hidden", "Party chat", ({ listing }) => change(listings, listing, { hidden: true })],
+    ["deleted", "Secret Society", ({ gm, listing }) => gm.api.deleteListing(listing)],
+    ["run by someone who is leaving", "Secret Society", ({ gm }) => gm.api.requestDeletion()],
+  ])("a listing that is %s is named only as its chat is: %s", async ([, title, takeAway]) => {
     const party = await server.formParty(1, { title: "Secret Society" });
     await takeAway(party);
-    const bot = await talk(party.players[0]);
-    for (const topic of helpTopics) {
+    const [player] = party.players;
+    expect(await player.api.getConversation({ id: party.conversationId })).toMatchObject({ title });
+    expect(bullets(await about(player, "party-chat"))[0]).toContain(title);
+    const bot = await talk(player);
+    for (const topic of helpTopics.filter((one) => one !== "party-chat")) {
       expect(JSON.stringify(await bot.ask(helpTopicLabel(topic)))).not.toContain("Secret");
     }
   });

@@ -4,6 +4,9 @@ import type { Context } from "../../context";
 import { found } from "../../database/queries";
 import { images } from "../../database/schema";
 
+/** An image's address is this and its id. */
+export const imagesPath = "/images/";
+
 export async function deleteImage(tx: Context, imageId: string | null): Promise<void> {
   if (imageId) await tx.db.delete(images).where(eq(images.id, imageId));
 }

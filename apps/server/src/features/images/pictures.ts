@@ -21,9 +21,8 @@ function refuseAsUnreadable(): never {
 }
 
 /** A small, upright copy without metadata; throws `invalid` or `too_large`. */
-export async function reencode(bytes: unknown, shape: keyof typeof shapes): Promise<Buffer> {
-  // A JSON body can be a string, which sharp would take for the name of a file.
-  if (!(bytes instanceof Uint8Array) || bytes.length === 0) refuseAsUnreadable();
+export async function reencode(bytes: Uint8Array, shape: keyof typeof shapes): Promise<Buffer> {
+  if (bytes.length === 0) refuseAsUnreadable();
   // Phones write JPEGs with harmless flaws, so only a missing end fails the read.
   const picture = sharp(bytes, { failOn: "truncated", limitInputPixels: false });
   const { width, height } = await picture.metadata().catch(refuseAsUnreadable);

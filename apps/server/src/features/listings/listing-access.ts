@@ -1,5 +1,5 @@
 import { ApiError } from "@tabletop/domain";
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { found } from "../../database/queries";
@@ -26,4 +26,12 @@ export async function lockListing(
 
 export function requireGm(listing: { gmId: string }, viewerId: string): void {
   if (listing.gmId !== viewerId) throw new ApiError("forbidden");
+}
+
+export function isRunOrJoinedBy(userId: SQLWrapper | string): SQL {
+  return sql`${listings.id} = any(array(
+    select run.id from listings run where run.gm_id = ${userId}
+    union all
+    select seat.listing_id from applications seat
+    where seat.player_id = ${userId} and seat.status = 'accepted'))`;
 }

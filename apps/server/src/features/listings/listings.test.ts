@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
+
 import { millisecondsInDay } from "date-fns/constants";
 import { beforeAll, beforeEach, describe, expect, test } from "vitest";
 
-import { outcome } from "../../testing/checks";
+import { outcome, times } from "../../testing/checks";
 import { listingInput } from "../../testing/community";
 import { serverForTests, startOfTests } from "../../testing/test-server";
 
@@ -36,6 +38,31 @@ describe("posting", () => {
       "2027-03-13T00:00:00.000Z",
       "2027-03-19T23:00:00.000Z",
     ]);
+  });
+
+  test("a repeated clientId makes one listing for that GM, with the latest fields", async () => {
+    const [author, clientId] = [await server.signUp(), randomUUID()];
+    const posted = await Promise.all(times(5, () => author.post({ clientId })));
+    const corrected = await author.post({ clientId, title: "The Risen Observatory" });
+
+    expect(new Set(posted.map(({ id }) => id))).toEqual(new Set([corrected.id]));
+    expect((await author.api.listMyListings()).items).toMatchObject([
+      { title: "The Risen Observatory" },
+    ]);
+    expect((await gm.post({ clientId })).id).not.toBe(corrected.id);
+
+    await author.api.deleteListing(corrected);
+    expect(await outcome(author.post({ clientId }))).toBe("not_found");
+  });
+
+  test("an edition or a free tone is stored and found however it is spelled", async () => {
+    const posted = await gm.post({
+      system: "Dungeons & Dragons 5th Edition",
+      tones: ["slice-of-life", "Slice of Life", "Combat Heavy"],
+    });
+    expect(posted).toMatchObject({ system: "D&D 5e", tones: ["slice of life", "combat-heavy"] });
+    const query = { system: "DnD 5.5e", tone: "SLICE_OF-life" };
+    expect((await viewer.api.getFeed({ query })).items).toMatchObject([{ id: posted.id }]);
   });
 
   test("stores aliases under their catalogue names and other text as typed", async () => {

@@ -5,6 +5,7 @@ import { found } from "../../database/queries";
 import { listings, messages } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
 import { memberIds } from "../chat/membership";
+import { announceToParty } from "../listings/listing-lifecycle";
 
 function setListingHidden(hidden: boolean): Handlers["hideListing"] {
   return async (context, { id }) => {
@@ -16,6 +17,7 @@ function setListingHidden(hidden: boolean): Handlers["hideListing"] {
         .returning({ id: listings.id }),
     );
     announce(context, "everyone", "listing:hidden", { listingId: id, hidden });
+    await announceToParty(context, id);
   };
 }
 

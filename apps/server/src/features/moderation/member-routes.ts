@@ -1,4 +1,4 @@
-import { ApiError, email, wording } from "@tabletop/domain";
+import { email, id as anyId, wording } from "@tabletop/domain";
 import { and, eq, isNull, ne, sql, type SQL } from "drizzle-orm";
 
 import { inTransaction, type Context } from "../../context";
@@ -6,9 +6,9 @@ import { users } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
 import { heldAwards } from "../frames/awards";
 import { deleteImage } from "../images/image-store";
-import { changeAccount } from "../profiles/change-account";
-import { lockUser } from "../profiles/user-access";
+import { changeAccount } from "../users/change-account";
 import { botId, publicUserOf } from "../users/public-user";
+import { lockUser, refuseIfBot } from "../users/user-access";
 
 const usersListed = 25;
 
@@ -23,14 +23,21 @@ async function findMembers(context: Context, where: SQL): Promise<string[]> {
   return members.map(({ id }) => id);
 }
 
+/** An id or a whole address. A part of an address matches nothing, so that a search can't spell one out. */
+function isIdentifiedBy(typed: string): SQL | undefined {
+  const userId = anyId.safeParse(typed).data;
+  if (userId) return eq(users.id, userId);
+  const address = email.safeParse(typed).data;
+  return address ? eq(users.email, address) : undefined;
+}
+
 export const memberRoutes: Handlers<"searchUsers" | "resetProfile"> = {
   async searchUsers(context, { query: { q = "" } }) {
-    // Only a whole address matches, so that a search can't spell one out.
-    const address = email.safeParse(q).data;
-    const byAddress = address ? await findMembers(context, eq(users.email, address)) : [];
+    const isIdentified = isIdentifiedBy(q);
+    const identified = isIdentified ? await findMembers(context, isIdentified) : [];
     const ids =
-      byAddress.length > 0
-        ? byAddress
+      identified.length > 0
+        ? identified
         : await findMembers(context, sql`strpos(lower(${users.displayName}), lower(${q})) > 0`);
     const people = await context.db
       .select({ person: publicUserOf(sql`hit.id`) })
@@ -46,8 +53,7 @@ export const memberRoutes: Handlers<"searchUsers" | "resetProfile"> = {
 
   resetProfile: (context, { id }) =>
     inTransaction(context, async (tx) => {
-      if (id === botId)
-        throw new ApiError("invalid", { fields: { userId: wording("problem", "notTheBot") } });
+      refuseIfBot(id);
       await deleteImage(tx, (await lockUser(tx, id)).avatarId);
       const displayName = wording("placeholder", "displayName", { tag: id.slice(0, 4) });
       await changeAccount(tx, id, { displayName, bio: "" });

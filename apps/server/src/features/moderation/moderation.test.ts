@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, test } from "vitest";
 
 import { outcome, times } from "../../testing/checks";
+import { eventually } from "../../testing/eventually";
 import { signUpModerator } from "../../testing/moderator";
 import { download, pngBlob } from "../../testing/pictures";
 import { serverForTests } from "../../testing/test-server";
@@ -72,9 +73,37 @@ describe("reports", () => {
     expect(await reportsOn(listing, "open")).toEqual([]);
     expect(await reportsOn(listing, "resolved")).toMatchObject([{ id, item: null }]);
   });
+
+  test("open reports are listed oldest first, and resolved ones newest first", async () => {
+    const [target, ids] = [await server.signUp(), []];
+    for (let count = 0; count < 3; count++) {
+      server.clock.advance(1_000);
+      ids.push((await report(await server.signUp(), "user", target)).id);
+    }
+    const listed = async (status) => (await reportsOn(target, status)).map(({ id }) => id);
+    expect(await listed("open")).toEqual(ids);
+    for (const id of ids) await moderator.api.resolveReport({ id });
+    expect(await listed("resolved")).toEqual(ids.toReversed());
+  });
 });
 
 describe("hiding", () => {
+  test("a party loses its title while the listing is hidden, renamed or not, except for the GM", async () => {
+    const { gm, listing, players, conversationId } = await server.formParty();
+    const socket = await players[0].connect();
+    const titleFor = async ({ api }) =>
+      (await api.listConversations()).items.find(({ id }) => id === conversationId).title;
+
+    await moderator.api.hideListing(listing);
+    expect(await socket.hears("conversation:update")).toEqual({ conversationId });
+    await gm.api.updateListing({ id: listing.id, body: { title: "Still Rude" } });
+    expect([await titleFor(players[0]), await titleFor(gm)]).toEqual(["Party chat", "Still Rude"]);
+
+    await moderator.api.unhideListing(listing);
+    await eventually(() => expect(socket.heard("conversation:update")).toHaveLength(3));
+    expect(await titleFor(players[0])).toBe("Still Rude");
+  });
+
   test("a hidden listing is gone for all but its GM, and comes back in its right state", async () => {
     const { gm, listing, players } = await server.formParty(1, { seatsTotal: 1, system: "Rare" });
     const [{ api }, { id }] = [players[0], listing];
@@ -135,6 +164,12 @@ describe("members", () => {
       expect(await names(q)).toEqual([]);
     expect(await names("FindMe@Example.com")).toEqual(["Quiet"]);
     expect(JSON.stringify(await search("findme@example.com"))).not.toContain("findme");
+  });
+
+  test("search takes an id", async () => {
+    const { id } = await server.signUp();
+    expect(await search(` ${id.toUpperCase()} `)).toMatchObject([{ id }]);
+    expect(await search(id.slice(0, 8))).toEqual([]);
   });
 
   test("search gives the awards that a member holds", async () => {

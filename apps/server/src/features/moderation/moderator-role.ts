@@ -1,4 +1,4 @@
-import type { Role } from "@tabletop/domain";
+import { email, type Role } from "@tabletop/domain";
 import { eq } from "drizzle-orm";
 
 import type { Db } from "../../database/database";
@@ -6,13 +6,13 @@ import { users } from "../../database/schema";
 import { OperatorError } from "../../operator-error";
 
 /** No route grants a role: only the operator does, through this. */
-export async function setRole(db: Db, email: string, role: Exclude<Role, "bot">): Promise<void> {
+export async function setRole(db: Db, typed: string, role: Exclude<Role, "bot">): Promise<void> {
   const [account] = await db
     .select()
     .from(users)
-    .where(eq(users.email, email.trim().toLowerCase()));
-  if (!account) throw new OperatorError(`No account has the address ${email}. Sign up first.`);
+    .where(eq(users.email, email.safeParse(typed).data ?? ""));
+  if (!account) throw new OperatorError(`No account has the address ${typed}. Sign up first.`);
   if (role === "moderator" && !account.emailVerified)
-    throw new OperatorError(`${email} isn't verified yet. Open the mailed link first.`);
+    throw new OperatorError(`${typed} isn't verified yet. Open the mailed link first.`);
   await db.update(users).set({ role }).where(eq(users.id, account.id));
 }

@@ -5,14 +5,14 @@ import { inTransaction, nowIso, type Context } from "../../context";
 import { found } from "../../database/queries";
 import { reports } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
-import { lockUser } from "../profiles/user-access";
 import { publicUserOf } from "../users/public-user";
+import { lockUser } from "../users/user-access";
 import { reportedItem, requireSight } from "./reported-items";
 
-/** Older open reports come into view as these are resolved. */
+/** The open reports that have waited longest, or the latest resolved ones. */
 const listedPerStatus = 100;
 
-function latestReports(context: Context, status: Report["status"]): Promise<ReportForReview[]> {
+function listedReports(context: Context, status: Report["status"]): Promise<ReportForReview[]> {
   return context.db
     .select({
       ...getTableColumns(reports),
@@ -21,7 +21,7 @@ function latestReports(context: Context, status: Report["status"]): Promise<Repo
     })
     .from(reports)
     .where(eq(reports.status, status))
-    .orderBy(desc(reports.createdAt))
+    .orderBy(status === "open" ? reports.createdAt : desc(reports.createdAt))
     .limit(listedPerStatus);
 }
 
@@ -53,7 +53,7 @@ export const reportRoutes: Handlers<"createReport" | "listReports" | "resolveRep
 
   async listReports(context, { query }) {
     const statuses = query.status ? [query.status] : reportStatuses;
-    const lists = await Promise.all(statuses.map((status) => latestReports(context, status)));
+    const lists = await Promise.all(statuses.map((status) => listedReports(context, status)));
     return { items: lists.flat() };
   },
 

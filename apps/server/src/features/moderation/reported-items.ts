@@ -6,8 +6,8 @@ import { found, subquery } from "../../database/queries";
 import { listings, messages, reports } from "../../database/schema";
 import { requireMember } from "../chat/membership";
 import { listingCards } from "../listings/listing-cards";
-import { presentUser } from "../profiles/user-access";
 import { publicUserOf } from "../users/public-user";
+import { presentUser } from "../users/user-access";
 
 type RequireSight = (context: Context, viewerId: string, id: string) => Promise<unknown>;
 

@@ -5,9 +5,9 @@ import type { Handlers } from "../../http/handlers";
 import { heldAwards } from "../frames/awards";
 import { replaceImage } from "../images/image-store";
 import { reencode } from "../images/pictures";
+import { changeAccount } from "../users/change-account";
 import { ownUser } from "../users/own-user";
-import { changeAccount } from "./change-account";
-import { lockUser } from "./user-access";
+import { lockUser } from "../users/user-access";
 
 async function requireHeldFrame(tx: Context, userId: string, frameId: string): Promise<void> {
   if ((await heldAwards(tx, [userId])).some((award) => award.frameId === frameId)) return;

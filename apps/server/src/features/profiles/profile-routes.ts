@@ -1,26 +1,19 @@
-import { ApiError, viewerZone, wording } from "@tabletop/domain";
+import { viewerZone } from "@tabletop/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import { announce, type Context } from "../../context";
 import { found, subquery } from "../../database/queries";
-import { blocks, characters, listings, users } from "../../database/schema";
+import { blocks, characters, users } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
-import { isPublicCharacter, toCharacter } from "../characters/character-view";
+import { characterSeenBy } from "../characters/character-view";
 import { findDirect } from "../chat/membership";
+import { isRunOrJoinedBy } from "../listings/listing-access";
 import { listingCards } from "../listings/listing-cards";
-import { botId, publicUserOf } from "../users/public-user";
-import { presentUser } from "./user-access";
+import { publicUserOf } from "../users/public-user";
+import { presentUser, refuseIfBot, refuseIfSelf } from "../users/user-access";
 
 function isBlock(blockerId: string, blockedId: string): SQL | undefined {
   return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
-}
-
-function isRunOrJoinedBy(userId: string): SQL {
-  return sql`${listings.id} = any(array(
-    select run.id from listings run where run.gm_id = ${userId}
-    union all
-    select seat.listing_id from applications seat
-    where seat.player_id = ${userId} and seat.status = 'accepted'))`;
 }
 
 async function announceToPair(context: Context, oneId: string, otherId: string): Promise<void> {
@@ -53,17 +46,15 @@ export const profileRoutes: Handlers<"getProfile" | "blockUser" | "unblockUser">
       ...publicForm,
       bio: person.bio,
       timezone: viewerZone(person),
-      characters: (id === viewer.id ? owned : owned.filter(isPublicCharacter)).map(toCharacter),
+      characters: owned.flatMap((row) => characterSeenBy(viewer.id, row) ?? []),
       campaigns: await listingCards(context, viewer.id, isRunOrJoinedBy(id)),
       blockedByMe,
     };
   },
 
   async blockUser(context, { viewer, id }) {
-    if (id === viewer.id || id === botId) {
-      const problem = wording("problem", id === botId ? "notTheBot" : "yourself");
-      throw new ApiError("invalid", { fields: { userId: problem } });
-    }
+    refuseIfSelf(id, viewer.id);
+    refuseIfBot(id);
     await presentUser(context, id);
     await context.db
       .insert(blocks)

@@ -2,6 +2,7 @@ import type { PublicUser } from "@tabletop/domain";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 
 import { subquery } from "../../database/queries";
+import { imagesPath } from "../images/image-store";
 
 export const botId = "00000000-0000-4000-8000-000000000001";
 
@@ -10,7 +11,7 @@ export function publicUserOf(userId: SQLWrapper): SQL<PublicUser> {
   return subquery(sql`
     select json_build_object(
       'id', person.id, 'displayName', person.display_name, 'role', person.role,
-      'avatarUrl', '/images/' || person.avatar_id,
+      'avatarUrl', '${sql.raw(imagesPath)}' || person.avatar_id,
       'frame', (
         select json_build_object('id', frame.id, 'name', frame.name, 'imageUrl', frame.image_url)
         from frames frame where frame.id = person.active_frame_id

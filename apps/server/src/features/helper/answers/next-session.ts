@@ -1,18 +1,14 @@
 import { isPlaying, toMillis, viewerZone, zoneLabel } from "@tabletop/domain";
-import { and, eq, gt, isNotNull, not, or, sql } from "drizzle-orm";
+import { and, eq, gt, isNotNull, not, or } from "drizzle-orm";
 
 import { preparedOnce } from "../../../database/queries";
 import { listings, users } from "../../../database/schema";
+import { isRunOrJoinedBy } from "../../listings/listing-access";
 import { currentNextSession, isVisibleTo } from "../../listings/listing-cards";
 import type { TopicAnswer } from "../answer";
 import { asker, scheduleFields, zoneFields } from "../asker";
 import { open } from "../buttons";
 import { bulleted, gameName, mostListed, say, timeName } from "../words";
-
-const isRunOrJoined = sql`${listings.id} = any(array(
-  select run.id from listings run where run.gm_id = ${asker}
-  union all
-  select seat.listing_id from applications seat where seat.player_id = ${asker} and seat.status = 'accepted'))`;
 
 /** A closed game goes on for as long as it has players. */
 const isStillPlayed = or(not(listings.closed), gt(listings.seatsFilled, 0));
@@ -22,9 +18,15 @@ const ownGames = preparedOnce((db) =>
     .select({ id: listings.id, title: listings.title, ...scheduleFields, ...zoneFields })
     .from(listings)
     .innerJoin(users, eq(users.id, asker))
-    .where(and(isRunOrJoined, isStillPlayed, isNotNull(listings.nextSessionAt), isVisibleTo(asker)))
-    .orderBy(listings.position)
-    .prepare("helper_games"),
+    .where(
+      and(
+        isRunOrJoinedBy(asker),
+        isStillPlayed,
+        isNotNull(listings.nextSessionAt),
+        isVisibleTo(asker),
+      ),
+    )
+    .orderBy(listings.position),
 );
 
 export const nextSessions: TopicAnswer = async (context, { askerId }) => {

@@ -2,8 +2,9 @@ import { desc, eq } from "drizzle-orm";
 
 import { preparedOnce } from "../../../database/queries";
 import { conversations, listings, memberships } from "../../../database/schema";
+import { partyTitle } from "../../chat/party-title";
 import type { TopicAnswer } from "../answer";
-import { asker, titleSeenBy, total } from "../asker";
+import { asker, total } from "../asker";
 import { open } from "../buttons";
 import { bulleted, gameName, mostListed, say, sentences } from "../words";
 
@@ -12,7 +13,7 @@ const ownParties = preparedOnce((db) =>
     .select({
       id: conversations.id,
       readOnly: conversations.readOnly,
-      title: titleSeenBy(asker),
+      title: partyTitle(asker),
       total,
     })
     .from(memberships)
@@ -20,8 +21,7 @@ const ownParties = preparedOnce((db) =>
     .innerJoin(listings, eq(listings.id, conversations.listingId))
     .where(eq(memberships.userId, asker))
     .orderBy(conversations.readOnly, desc(memberships.joinedAt), desc(listings.position))
-    .limit(mostListed)
-    .prepare("helper_parties"),
+    .limit(mostListed),
 );
 
 export const partyChat: TopicAnswer = async (context, { askerId }) => {

@@ -1,8 +1,10 @@
+import { ApiError, wording } from "@tabletop/domain";
 import { and, eq, isNull } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { found } from "../../database/queries";
 import { users } from "../../database/schema";
+import { botId } from "./public-user";
 
 export type UserRow = typeof users.$inferSelect;
 
@@ -28,4 +30,14 @@ export async function lockUser(tx: Context, userId: string): Promise<UserRow> {
       .where(and(eq(users.id, userId), isNull(users.erasedAt)))
       .for("no key update"),
   );
+}
+
+export function refuseIfBot(userId: string): void {
+  if (userId === botId)
+    throw new ApiError("invalid", { fields: { userId: wording("problem", "notTheBot") } });
+}
+
+export function refuseIfSelf(userId: string, viewerId: string): void {
+  if (userId === viewerId)
+    throw new ApiError("invalid", { fields: { userId: wording("problem", "yourself") } });
 }
