@@ -211,10 +211,10 @@ CREATE INDEX "applications_player_id_listing_id_position_index" ON "applications
 CREATE INDEX "applications_character_id_index" ON "applications" USING btree ("character_id") WHERE "applications"."character_id" is not null;--> statement-breakpoint
 CREATE INDEX "listings_gm_id_index" ON "listings" USING btree ("gm_id");--> statement-breakpoint
 CREATE INDEX "listings_next_session_ends_at_index" ON "listings" USING btree ("next_session_ends_at");--> statement-breakpoint
-CREATE INDEX "listings_feed" ON "listings" USING btree ("position") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
-CREATE INDEX "listings_feed_by_system" ON "listings" USING btree ("system_key","position") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
-CREATE INDEX "listings_feed_by_platform" ON "listings" USING btree ("platform_key","position") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
-CREATE INDEX "listings_feed_by_session" ON "listings" USING btree ("next_session_at") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
+CREATE INDEX "listings_feed" ON "listings" USING btree ("position","system_key","platform_key","next_session_at","tones","seats_filled","seats_total","gm_id","id") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
+CREATE INDEX "listings_feed_by_system" ON "listings" USING btree ("system_key","position","platform_key","next_session_at","tones","seats_filled","seats_total","gm_id","id") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
+CREATE INDEX "listings_feed_by_platform" ON "listings" USING btree ("platform_key","position","system_key","next_session_at","tones","seats_filled","seats_total","gm_id","id") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
+CREATE INDEX "listings_feed_by_session" ON "listings" USING btree ("next_session_at","position","system_key","platform_key","tones","seats_filled","seats_total","gm_id","id") WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
 CREATE INDEX "listings_feed_by_tone" ON "listings" USING gin ("tones") WITH (fastupdate=off) WHERE (not hidden and not closed and deleted_at is null and next_session_at is not null);--> statement-breakpoint
 CREATE INDEX "reports_status_created_at_index" ON "reports" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
@@ -222,8 +222,10 @@ CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "frame_awards_held_once" ON "frame_awards" USING btree ("user_id","frame_id") WHERE revoked_at is null;--> statement-breakpoint
 CREATE INDEX "frame_awards_user_id_index" ON "frame_awards" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "frame_awards_awarded_by_index" ON "frame_awards" USING btree ("awarded_by");--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mail_queue_due_at_index" ON "mail_queue" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "mail_queue_user_id_index" ON "mail_queue" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "mailed_tokens_user_id_index" ON "mailed_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_avatar_id_index" ON "users" USING btree ("avatar_id") WHERE "users"."avatar_id" is not null;

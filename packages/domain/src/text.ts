@@ -21,9 +21,14 @@ export function toOneLine(text: string): string {
     .trim();
 }
 
+const longestKey = 80;
+
 /** What two spellings of one name have in common: no case, accents, spaces or punctuation. */
 export function comparisonKey(text: string): string {
   const lower = text.normalize("NFKD").toLowerCase();
   const bare = lower.replace(/[\s\p{P}\p{Default_Ignorable_Code_Point}\p{Script=Inherited}]/gu, "");
-  return bare || lower;
+  // Some characters unfold into many, and keys must fit in a database index.
+  return Array.from(bare || lower)
+    .slice(0, longestKey)
+    .join("");
 }

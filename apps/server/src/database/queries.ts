@@ -20,11 +20,18 @@ export function found<Row>(rows: Row[]): Row {
   return row;
 }
 
-/** Builds a prepared query once for each handle, for paths where building it would cost more than running it. */
-export function preparedOnce<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const built = new WeakMap<Db, Query>();
+export type Preparable<Prepared> = { prepare: (name: string) => Prepared };
+
+let queriesPrepared = 0;
+
+/** Turns a query into SQL once for each handle, for paths where that would cost more than running it. */
+export function preparedOnce<Prepared>(
+  build: (db: Db) => Preparable<Prepared>,
+): (db: Db) => Prepared {
+  const name = `prepared_${queriesPrepared++}`;
+  const built = new WeakMap<Db, Prepared>();
   return (db) => {
-    const query = built.get(db) ?? build(db);
+    const query = built.get(db) ?? build(db).prepare(name);
     built.set(db, query);
     return query;
   };

@@ -61,7 +61,7 @@ describe("rates", () => {
     const { send } = await gm.connect();
     const queue = times(100, (n) => `${n} ${"🎲".repeat(limits.message.max - 3)}`);
 
-    await Promise.all(queue.map((body) => send(conversationId, body)));
+    const [first] = await Promise.all(queue.map((body) => send(conversationId, body)));
     expect((await wholeHistory(gm, conversationId)).map(({ body }) => body)).toEqual(queue);
 
     const acks = await Promise.all(times(201, () => send(conversationId, "More")));
@@ -70,6 +70,7 @@ describe("rates", () => {
       code: "rate_limited",
       retryAfterSec: expect.any(Number),
     });
+    expect(await send(conversationId, "A repeat", first.message.clientId)).toEqual(first);
     expect(await (await players[0].connect()).send(conversationId, "Hush")).toMatchObject({
       ok: true,
     });

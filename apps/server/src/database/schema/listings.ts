@@ -9,6 +9,7 @@ import {
   text,
   uniqueIndex,
   uuid,
+  type IndexBuilder,
 } from "drizzle-orm/pg-core";
 
 import { characters } from "./characters";
@@ -46,19 +47,48 @@ export const listings = pgTable(
     /** The row outlives deletion because the party chat keeps its title. */
     deletedAt: instant(),
   },
-  (table) => [
-    check("listings_seats_within_total", sql`seats_filled between 0 and seats_total`),
-    index().on(table.gmId),
-    index().on(table.nextSessionEndsAt),
-    index("listings_feed").on(table.position).where(isInFeed),
-    index("listings_feed_by_system").on(table.systemKey, table.position).where(isInFeed),
-    index("listings_feed_by_platform").on(table.platformKey, table.position).where(isInFeed),
-    index("listings_feed_by_session").on(table.nextSessionAt).where(isInFeed),
-    index("listings_feed_by_tone")
-      .using("gin", table.tones)
-      .with({ fastupdate: "off" })
-      .where(isInFeed),
-  ],
+  (table) => {
+    const {
+      id,
+      gmId,
+      position,
+      systemKey,
+      platformKey,
+      tones,
+      nextSessionAt,
+      seatsFilled,
+      seatsTotal,
+    } = table;
+    const searched = [
+      position,
+      systemKey,
+      platformKey,
+      nextSessionAt,
+      tones,
+      seatsFilled,
+      seatsTotal,
+      gmId,
+      id,
+    ];
+    // Each holds every column that a search reads, so a rare mix of filters never visits the wide rows.
+    const feedIndex = (name: string, first: (typeof searched)[number]): IndexBuilder =>
+      index(name)
+        .on(first, ...searched.filter((column) => column !== first))
+        .where(isInFeed);
+    return [
+      check("listings_seats_within_total", sql`seats_filled between 0 and seats_total`),
+      index().on(gmId),
+      index().on(table.nextSessionEndsAt),
+      feedIndex("listings_feed", position),
+      feedIndex("listings_feed_by_system", systemKey),
+      feedIndex("listings_feed_by_platform", platformKey),
+      feedIndex("listings_feed_by_session", nextSessionAt),
+      index("listings_feed_by_tone")
+        .using("gin", tones)
+        .with({ fastupdate: "off" })
+        .where(isInFeed),
+    ];
+  },
 );
 
 export const applications = pgTable(

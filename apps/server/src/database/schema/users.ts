@@ -94,7 +94,7 @@ export const mailQueue = pgTable(
     createdAt: instant().notNull(),
     dueAt: instant().notNull(),
   },
-  (table) => [index().on(table.dueAt)],
+  (table) => [index().on(table.dueAt), index().on(table.userId)],
 );
 
 export const blocks = pgTable(
@@ -124,5 +124,6 @@ export const frameAwards = pgTable(
       .on(table.userId, table.frameId)
       .where(sql`revoked_at is null`),
     index().on(table.userId),
+    index().on(table.awardedBy),
   ],
 );

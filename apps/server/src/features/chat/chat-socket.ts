@@ -12,7 +12,7 @@ import { toApiError } from "../../http/failures";
 import type { SocketLogin } from "../../realtime/realtime";
 import { botId } from "../users/public-user";
 import { findDirect } from "./membership";
-import { createMessageWriter, type MessageWriter } from "./message-writer";
+import { createMessageWriter, findSent, type MessageWriter } from "./message-writer";
 import type { BotMessage } from "./store-messages";
 
 export type Question = { askerId: string; conversationId: string; text: string };
@@ -46,7 +46,14 @@ function createSender(
   }
 
   return async (input) => {
-    await context.rateLimits.spend("messages", senderId);
+    try {
+      await context.rateLimits.spend("messages", senderId);
+    } catch (refusal) {
+      // A repeat is acked even when its sender could no longer send it.
+      const [sent] = await findSent(context, { senderId, clientId: input.clientId });
+      if (sent) return sent;
+      throw refusal;
+    }
     botConversation ??= findBotConversation();
     if (input.conversationId !== (await botConversation))
       return write({ ...input, senderId, loginId });

@@ -2,31 +2,26 @@ import { listing, type Help, type Listing, type Message, type PublicUser } from 
 import { getTableColumns, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { messages, type StoredHelp } from "../../database/schema";
+import { messages } from "../../database/schema";
 import { listingCardsById } from "../listings/listing-cards";
 import { publicUserOf } from "../users/public-user";
 
-export type MessageRow = typeof messages.$inferSelect & { sender: PublicUser };
+type MessageRow = typeof messages.$inferSelect & { sender: PublicUser };
 
 export const messageFields = {
   ...getTableColumns(messages),
   sender: publicUserOf(messages.senderId),
 };
 
-function toHelp(
-  { topic, choices, buttons, listingIds }: StoredHelp,
-  cards: Map<string, Listing>,
-): Help {
-  const visible = listingIds.map((id) => cards.get(id)).filter((card) => card !== undefined);
-  // Socket events pass through no response schema, so the server's own columns are dropped here.
-  return { topic, choices, buttons, listings: visible.map((card) => listing.parse(card)) };
+/** Socket events pass through no response schema, so the server's own fields are dropped here. */
+export function publicHelp({ topic, choices, buttons, listings }: Help): Help {
+  return { topic, choices, buttons, listings: listings.map((card) => listing.parse(card)) };
 }
 
-export function toMessage(
-  { help, ...row }: MessageRow,
-  cards = new Map<string, Listing>(),
-): Message {
-  return help ? { ...row, help: toHelp(help, cards) } : row;
+function toMessage({ help, ...row }: MessageRow, cards: Map<string, Listing>): Message {
+  if (!help) return row;
+  const listings = help.listingIds.map((id) => cards.get(id)).filter((card) => card !== undefined);
+  return { ...row, help: publicHelp({ ...help, listings }) };
 }
 
 /** Messages with the bot's cards read fresh, so that a hidden or deleted listing drops out. */

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
+
 import { ApiError, type Message } from "@tabletop/domain";
 import { and, eq } from "drizzle-orm";
 
@@ -6,7 +8,7 @@ import { retryLostRace } from "../../database/failures";
 import { found } from "../../database/queries";
 import { messages } from "../../database/schema";
 import { findMessages } from "./message-views";
-import { storeMessages, type Draft, type Outcome } from "./store-messages";
+import { storeMessages, type Draft, type Outcome, type Stored } from "./store-messages";
 
 export type MessageWriter = (draft: Draft) => Promise<Message>;
 
@@ -19,6 +21,18 @@ type Waiting = {
 /** Small enough that a crowd makes several batches, one being stored while the last is delivered. */
 const maxBatch = 100;
 
+/** The message that this sender already stored under this clientId, if there is one. */
+export function findSent(
+  context: Context,
+  { senderId, clientId }: Pick<Draft, "senderId" | "clientId">,
+): Promise<Message[]> {
+  return findMessages(
+    context,
+    senderId,
+    and(eq(messages.senderId, senderId), eq(messages.clientId, clientId)),
+  );
+}
+
 /**
  * Commits messages in order of arrival. Those that arrive during one commit share the next, so a
  * busy server syncs the disk once for many messages and a quiet one adds no delay.
@@ -26,8 +40,6 @@ const maxBatch = 100;
 export function createMessageWriter(context: Context): MessageWriter {
   let waiting: Waiting[] = [];
   let writing = false;
-  // Deliveries and acks wait a turn, so that the database is already at work on the next batch.
-  const writingContext: Context = { ...context, afterCommit: (effect) => setImmediate(effect) };
 
   /** A statement can't see its own rows, so a batch ends before a repeat of one of its clientIds. */
   function takeBatch(): Waiting[] {
@@ -38,19 +50,19 @@ export function createMessageWriter(context: Context): MessageWriter {
     return waiting.splice(0, end === -1 ? waiting.length : end);
   }
 
+  async function report(batch: Waiting[], { outcomes, deliveries }: Stored): Promise<void> {
+    // A turn later, so that the database is already at work on the next batch.
+    await nextTurn();
+    context.realtime.deliver(deliveries);
+    outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome));
+  }
+
   async function writeAll(): Promise<void> {
     while (waiting.length > 0) {
       const batch = takeBatch();
+      const drafts = batch.map(({ draft }) => draft);
       try {
-        const outcomes = await retryLostRace(() =>
-          storeMessages(
-            writingContext,
-            batch.map(({ draft }) => draft),
-          ),
-        );
-        writingContext.afterCommit(() =>
-          outcomes.forEach((outcome, index) => batch[index]?.resolve(outcome)),
-        );
+        void report(batch, await retryLostRace(() => storeMessages(context, drafts)));
       } catch (error) {
         // Those behind it fail too: stored ahead of the resent batch, they would be out of order.
         for (const { reject } of [...batch, ...waiting]) reject(error);
@@ -68,10 +80,6 @@ export function createMessageWriter(context: Context): MessageWriter {
     });
     if (typeof outcome === "object") return outcome;
     if (outcome !== "repeated") throw new ApiError(outcome);
-    const isOriginal = and(
-      eq(messages.senderId, draft.senderId),
-      eq(messages.clientId, draft.clientId),
-    );
-    return found(await findMessages(context, draft.senderId, isOriginal));
+    return found(await findSent(context, draft));
   };
 }

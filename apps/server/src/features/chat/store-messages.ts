@@ -6,7 +6,7 @@ import { nowIso, type Context } from "../../context";
 import type { StoredHelp } from "../../database/schema";
 import type { Delivery } from "../../realtime/realtime";
 import { botId } from "../users/public-user";
-import { toMessage } from "./message-views";
+import { publicHelp } from "./message-views";
 import { runStoreStatement, type StoreRow } from "./store-statement";
 
 /** What the bot says. `search` is kept with the message, for a follow-up, and never sent. */
@@ -24,74 +24,84 @@ export type Draft = MessageInput & {
 
 export type Outcome = Message | "repeated" | ErrorCode;
 
+export type Stored = { outcomes: Outcome[]; deliveries: Delivery[] };
+
+type Entry = { row: StoreRow; help?: Help };
+
 function toStoredHelp({ listings, ...help }: Help, search?: unknown): StoredHelp {
   return { ...help, listingIds: listings.map(({ id }) => id), search };
 }
 
-function toRows({
-  conversationId,
-  senderId,
-  clientId,
-  body,
-  help,
-  loginId,
-  reply,
-}: Draft): StoreRow[] {
-  const shared = { conversationId, actorId: senderId, actorClientId: clientId, loginId };
-  const own = {
-    ...shared,
+// Spelled out field by field: spreading objects here showed in the profile of a busy server.
+function ownRow({ conversationId, senderId, clientId, body, help, loginId }: Draft): StoreRow {
+  const stored = help && toStoredHelp(help);
+  return {
     id: randomUUID(),
+    conversationId,
     senderId,
     clientId,
     body,
-    help: help && toStoredHelp(help),
+    help: stored,
+    actorId: senderId,
+    actorClientId: clientId,
+    loginId,
   };
-  if (!reply) return [own];
-  const replyHelp = toStoredHelp(reply.help, reply.search);
-  return [
-    own,
-    {
-      ...shared,
-      id: randomUUID(),
-      senderId: botId,
-      clientId: randomUUID(),
-      body: reply.body,
-      help: replyHelp,
-    },
-  ];
 }
 
-/** Stores the drafts that may be stored, delivers them to their members, and says how each fared. */
-export async function storeMessages(context: Context, drafts: Draft[]): Promise<Outcome[]> {
+function toEntries(draft: Draft): Entry[] {
+  const row = ownRow(draft);
+  if (!draft.reply) return [{ row, help: draft.help }];
+  const { body, help, search } = draft.reply;
+  const reply = {
+    id: randomUUID(),
+    senderId: botId,
+    clientId: randomUUID(),
+    body,
+    help: toStoredHelp(help, search),
+  };
+  return [{ row }, { row: { ...row, ...reply }, help }];
+}
+
+/** Stores the drafts that may be stored, and says how each fared and what to deliver. */
+export async function storeMessages(context: Context, drafts: Draft[]): Promise<Stored> {
   const createdAt = nowIso(context);
-  const entries = drafts.flatMap((draft) => toRows(draft).map((row) => ({ draft, row })));
+  const entries = drafts.flatMap(toEntries);
   const results = await runStoreStatement(
     context.db,
     entries.map(({ row }) => row),
     createdAt,
   );
 
-  const outcomes: Outcome[] = [];
-  const deliveries: Delivery[] = [];
-  for (const [index, { draft, row }] of entries.entries()) {
+  const stored: Stored = { outcomes: [], deliveries: [] };
+  for (const [index, { row, help }] of entries.entries()) {
     const result = results[index] ?? { verdict: "server_error" };
-    const isReply = row.clientId !== draft.clientId;
+    const isReply = row.clientId !== row.actorClientId;
     if (result.verdict !== "stored") {
-      if (!isReply) outcomes.push(result.verdict);
+      if (!isReply) stored.outcomes.push(result.verdict);
       continue;
     }
-    const { id, conversationId, senderId, clientId, body, help = null } = row;
+    const { id, conversationId, senderId, clientId, body } = row;
     const { seq, sender, memberIds } = result;
-    const cards = help
-      ? new Map((draft.reply ?? draft).help?.listings.map((card) => [card.id, card]))
-      : undefined;
-    const message = toMessage(
-      { id, conversationId, seq, senderId, sender, clientId, body, help, hidden: false, createdAt },
-      cards,
-    );
-    deliveries.push({ to: memberIds, event: "message:new", payload: [message] });
-    if (!isReply) outcomes.push(message);
+    const message: Message = {
+      id,
+      conversationId,
+      seq,
+      senderId,
+      sender,
+      clientId,
+      body,
+      hidden: false,
+      createdAt,
+    };
+    if (help) message.help = publicHelp(help);
+    stored.deliveries.push({ to: memberIds, event: "message:new", payload: [message] });
+    if (!isReply) stored.outcomes.push(message);
   }
-  context.afterCommit(() => context.realtime.deliver(deliveries));
-  return outcomes;
+  return stored;
+}
+
+/** Stores and delivers messages that the bot sends unasked, as part of their cause's transaction. */
+export async function postMessages(tx: Context, drafts: Draft[]): Promise<void> {
+  const { deliveries } = await storeMessages(tx, drafts);
+  tx.afterCommit(() => tx.realtime.deliver(deliveries));
 }

@@ -26,13 +26,14 @@ export type StoreResult =
   | { verdict: "repeated" | ErrorCode };
 
 // Conversations are locked in id order, so that batches on different servers can't deadlock, and
-// stay locked until commit, so that `seq` is gapless and in commit order.
+// stay locked until commit, so that `seq` is gapless and in commit order. Look-ups avoid `exists`,
+// which the planner may answer by hashing the whole table.
 const statement = sql`
   with judged as materialized (
     select draft.*, case
-      when draft."loginId" is not null and not exists (select from logins where id = draft."loginId")
+      when draft."loginId" is not null and (select true from logins where id = draft."loginId") is null
         then 'unauthenticated'
-      when exists (select from messages where sender_id = draft."actorId" and client_id = draft."actorClientId")
+      when (select true from messages where sender_id = draft."actorId" and client_id = draft."actorClientId")
         then 'repeated'
       when not (select email_verified from users where id = draft."actorId") then 'unverified'
       else coalesce((
@@ -43,7 +44,7 @@ const statement = sql`
           else 'stored' end
         from conversations conversation
         where conversation.id = draft."conversationId"
-          and exists (select from memberships where conversation_id = draft."conversationId" and user_id = draft."actorId")
+          and (select true from memberships where conversation_id = draft."conversationId" and user_id = draft."actorId")
       ), 'not_found') end as verdict
     from rows from (json_to_recordset($1) as (
       id uuid, "conversationId" uuid, "senderId" uuid, "clientId" uuid, body text, help jsonb,

@@ -32,7 +32,7 @@ const { id, notifyMessages, notifyApplications } = users;
 const settingsFields = { id, ...zoneFields, notifyMessages, notifyApplications };
 
 const settingsQuery = preparedOnce((db) =>
-  db.select(settingsFields).from(users).where(eq(users.id, asker)).prepare("helper_settings"),
+  db.select(settingsFields).from(users).where(eq(users.id, asker)),
 );
 
 export type AskerSettings = Pick<typeof users.$inferSelect, keyof typeof settingsFields>;

@@ -6,20 +6,17 @@ import {
   type FeedFilters,
   type FeedPage,
   type FeedQuery,
-  type User,
 } from "@tabletop/domain";
 import { and, arrayContains, desc, eq, gte, lt, lte, type SQL } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { plannedEachTime } from "../../database/preparing-client";
-import { isAnyOf } from "../../database/queries";
 import { isInFeed, listings } from "../../database/schema";
+import type { Viewer } from "../../http/handlers";
 import { isPresent } from "../users/public-user";
-import { listingCards, type ListingCard } from "./listing-cards";
+import { listingCardsById } from "./listing-cards";
 import { moveSessionsOn } from "./next-sessions";
 import { startsOnWeekday } from "./weekday-filter";
-
-type Searcher = Pick<User, "id" | "timezone" | "timezoneOverride">;
 
 function matches(filters: FeedFilters, zone: string, now: number): SQL | undefined {
   const { system, platform, tone, weekday, from, to, openOnly } = filters;
@@ -34,23 +31,25 @@ function matches(filters: FeedFilters, zone: string, now: number): SQL | undefin
   );
 }
 
+type Window = { limit: number; offset?: number; newestPosition?: number };
+type Hit = { id: string; position: number };
+
 /** The one search over listings, behind both the Feed and the bot. Newest first. */
 export async function searchListings(
   context: Context,
-  searcher: Searcher,
+  zone: string,
   filters: FeedFilters,
-  { limit, offset = 0, where }: { limit: number; offset?: number; where?: SQL },
-): Promise<ListingCard[]> {
+  { limit, offset = 0, newestPosition = maxPosition }: Window,
+): Promise<Hit[]> {
   await moveSessionsOn(context);
-  // Ids first, so that cards are not built for the rows that the offset skips.
-  const hits = await context.db
-    .select({ id: listings.id })
+  return context.db
+    .select({ id: listings.id, position: listings.position })
     .from(listings)
     .where(
       and(
         isInFeed,
-        matches(filters, viewerZone(searcher), context.now()),
-        where,
+        matches(filters, zone, context.now()),
+        lte(listings.position, newestPosition),
         isPresent(listings.gmId),
       ),
     )
@@ -59,28 +58,30 @@ export async function searchListings(
     .offset(offset)
     .prepare(plannedEachTime)
     .execute();
-  if (hits.length === 0) return [];
-  const ids = hits.map(({ id }) => id);
-  return listingCards(context, searcher.id, isAnyOf(listings.id, ids));
 }
 
 /** `asOf` is the position of the newest listing to include, so later posts can't shift the pages. */
 export async function feedPage(
   context: Context,
-  searcher: Searcher,
+  viewer: Viewer,
   { page = 1, asOf, ...filters }: FeedQuery,
 ): Promise<FeedPage> {
   const size = limits.feedPageSize;
-  const cards = await searchListings(context, searcher, filters, {
+  const hits = await searchListings(context, viewerZone(viewer), filters, {
     limit: size + 1,
     offset: (page - 1) * size,
-    where: asOf === undefined ? undefined : lte(listings.position, Number(asOf)),
+    newestPosition: Number(asOf ?? maxPosition),
   });
-  const following = cards[size];
+  const cards = await listingCardsById(
+    context,
+    viewer.id,
+    hits.slice(0, size).map(({ id }) => id),
+  );
+  const following = hits[size];
   return {
-    items: cards.slice(0, size),
+    items: [...cards.values()],
     nextPage: following ? page + 1 : null,
-    asOf: asOf ?? String(page === 1 ? (cards[0]?.position ?? 0) : maxPosition),
+    asOf: asOf ?? String(page === 1 ? (hits[0]?.position ?? 0) : maxPosition),
     nextAsOf: following ? String(following.position) : null,
   };
 }

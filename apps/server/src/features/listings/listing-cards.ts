@@ -13,12 +13,12 @@ import {
 } from "drizzle-orm";
 
 import { nowIso, type Context } from "../../context";
-import { isAnyOf, subquery } from "../../database/queries";
+import type { Db } from "../../database/database";
+import { isAnyOf, preparedOnce, subquery, type Preparable } from "../../database/queries";
 import { listings } from "../../database/schema";
 import { isPresent, publicUserOf } from "../users/public-user";
 
 export type ListingRow = typeof listings.$inferSelect;
-export type ListingCard = Listing & Pick<ListingRow, "position">;
 
 /** The one rule for who may know that a listing exists. */
 export function isVisibleTo(viewerId: SQLWrapper | string): SQL | undefined {
@@ -39,39 +39,52 @@ export function currentNextSession(
   return start === null ? null : toIso(start);
 }
 
+const viewer = sql.placeholder("viewerId");
+
+const cardFields = {
+  ...getTableColumns(listings),
+  gm: publicUserOf(listings.gmId),
+  myApplication: subquery<Listing["myApplication"]>(sql`
+    select json_build_object('id', mine.id, 'status', mine.status) from applications mine
+    where mine.player_id = ${viewer} and mine.listing_id = ${listings.id}
+    order by mine.position desc limit 1`),
+};
+
+type CardRow = ListingRow & Pick<Listing, "gm" | "myApplication">;
+type CardQuery = { execute: (values: Record<string, unknown>) => Promise<CardRow[]> };
+
+function cardQuery(db: Db, where: SQL | undefined): CardQuery & Preparable<CardQuery> {
+  return db
+    .select(cardFields)
+    .from(listings)
+    .where(and(where, isVisibleTo(viewer)))
+    .orderBy(desc(listings.position));
+}
+
+function toCard(context: Context, row: CardRow): Listing {
+  return { ...row, status: listingStatus(row), nextSessionAt: currentNextSession(context, row) };
+}
+
 /** The cards that match `where` and that the viewer may see, newest first. */
 export async function listingCards(
   context: Context,
   viewerId: string,
   where: SQL | undefined,
-): Promise<ListingCard[]> {
-  const rows = await context.db
-    .select({
-      ...getTableColumns(listings),
-      gm: publicUserOf(listings.gmId),
-      myApplication: subquery<Listing["myApplication"]>(sql`
-        select json_build_object('id', mine.id, 'status', mine.status) from applications mine
-        where mine.player_id = ${viewerId} and mine.listing_id = ${listings.id}
-        order by mine.position desc limit 1`),
-    })
-    .from(listings)
-    .where(and(where, isVisibleTo(viewerId)))
-    .orderBy(desc(listings.position));
-  return rows.map((row) => ({
-    ...row,
-    status: listingStatus(row),
-    nextSessionAt: currentNextSession(context, row),
-  }));
+): Promise<Listing[]> {
+  const rows = await cardQuery(context.db, where).execute({ viewerId });
+  return rows.map((row) => toCard(context, row));
 }
 
+const cardsByIds = preparedOnce((db) =>
+  cardQuery(db, isAnyOf(listings.id, sql.placeholder("ids"))),
+);
+
+/** Those of these listings that the viewer may see, newest first. */
 export async function listingCardsById(
   context: Context,
   viewerId: string,
   ids: string[],
 ): Promise<Map<string, Listing>> {
-  const cards =
-    ids.length > 0
-      ? await listingCards(context, viewerId, isAnyOf(listings.id, [...new Set(ids)]))
-      : [];
-  return new Map(cards.map((card) => [card.id, card]));
+  const rows = ids.length > 0 ? await cardsByIds(context.db).execute({ viewerId, ids }) : [];
+  return new Map(rows.map((row) => [row.id, toCard(context, row)]));
 }

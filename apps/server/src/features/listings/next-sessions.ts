@@ -26,8 +26,7 @@ const anyEnded = preparedOnce((db) =>
     .from(listings)
     .where(lte(listings.nextSessionEndsAt, sql.placeholder("now")))
     .orderBy(listings.nextSessionEndsAt)
-    .limit(1)
-    .prepare("any_ended_session"),
+    .limit(1),
 );
 
 async function moveSomeOn(tx: Context): Promise<void> {

@@ -7,8 +7,11 @@ import { subquery } from "../../database/queries";
 /** Whether either has blocked the other. */
 export function isBlocked(one: SQLWrapper | string, other: SQLWrapper | string): SQL<boolean> {
   return subquery(sql`
-    exists (select from blocks where blocker_id = ${one} and blocked_id = ${other})
-    or exists (select from blocks where blocker_id = ${other} and blocked_id = ${one})`);
+    coalesce(
+      (select true from blocks where blocker_id = ${one} and blocked_id = ${other}),
+      (select true from blocks where blocker_id = ${other} and blocked_id = ${one}),
+      false
+    )`);
 }
 
 export async function refuseIfBlocked(

@@ -15,8 +15,7 @@ const recentSearches = preparedOnce((db) =>
     .from(messages)
     .where(eq(messages.conversationId, sql.placeholder("conversationId")))
     .orderBy(desc(messages.seq))
-    .limit(messagesRemembered)
-    .prepare("helper_recent_searches"),
+    .limit(messagesRemembered),
 );
 
 /** The last search as this question changes it, or null when it is no follow-up. */

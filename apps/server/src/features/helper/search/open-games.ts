@@ -5,6 +5,7 @@ import type { Context } from "../../../context";
 import { isAnyOf, preparedOnce } from "../../../database/queries";
 import { applications, listings } from "../../../database/schema";
 import { searchListings } from "../../listings/feed";
+import { listingCardsById } from "../../listings/listing-cards";
 import { isBlocked } from "../../users/blocks";
 import { botId } from "../../users/public-user";
 import { asker, type AskerSettings } from "../asker";
@@ -12,22 +13,39 @@ import { asker, type AskerSettings } from "../asker";
 const firstLimit = 2 * limits.helperCards;
 const limitGrowth = 8;
 
-const searchesUnderWay = preparedOnce(() => new Map<string, Promise<Listing[]>>());
+const searchesUnderWay = new WeakMap<Context, Map<string, Promise<Listing[]>>>();
 
-/** The Feed as anyone sees it. It is the bot's costliest query, so those who ask together share it. */
-function sharedSearch(
+async function searchAsAnyone(
   context: Context,
-  timezone: string,
+  zone: string,
   filters: FeedFilters,
   limit: number,
 ): Promise<Listing[]> {
-  const underWay = searchesUnderWay(context.db);
-  const key = JSON.stringify([filters, filters.weekday && timezone, limit]);
-  const anyone = { id: botId, timezone, timezoneOverride: null };
+  const hits = await searchListings(context, zone, filters, { limit });
+  return [
+    ...(
+      await listingCardsById(
+        context,
+        botId,
+        hits.map(({ id }) => id),
+      )
+    ).values(),
+  ];
+}
+
+/** The search is the bot's costliest query, so those who ask the same thing together share it. */
+function sharedSearch(
+  context: Context,
+  zone: string,
+  filters: FeedFilters,
+  limit: number,
+): Promise<Listing[]> {
+  const underWay = searchesUnderWay.get(context) ?? new Map<string, Promise<Listing[]>>();
+  const key = JSON.stringify([filters, filters.weekday && zone, limit]);
   const search =
     underWay.get(key) ??
-    searchListings(context, anyone, filters, { limit }).finally(() => underWay.delete(key));
-  underWay.set(key, search);
+    searchAsAnyone(context, zone, filters, limit).finally(() => underWay.delete(key));
+  searchesUnderWay.set(context, underWay.set(key, search));
   return search;
 }
 
@@ -46,8 +64,7 @@ const newToAsker = preparedOnce((db) => {
         notExists(application),
         not(isBlocked(asker, listings.gmId)),
       ),
-    )
-    .prepare("helper_new_to_asker");
+    );
 });
 
 async function onlyNew(context: Context, askerId: string, games: Listing[]): Promise<Listing[]> {
