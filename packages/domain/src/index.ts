@@ -17,4 +17,5 @@ export * from "./time/clock-changes";
 export * from "./time/schedule";
 export * from "./time/wall-time";
 export * from "./time/zone-rules";
+export * from "./translator";
 export * from "./wording";

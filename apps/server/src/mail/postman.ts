@@ -1,8 +1,8 @@
+import { translator } from "@tabletop/domain";
 import { createTransport } from "nodemailer";
 
 import type { Context } from "../context";
 import type { Output } from "../http/create-app";
-import { translator } from "../translator";
 import en from "./en.json";
 import { writeLocalMail } from "./mail-folder";
 import { issueLinkToken, linkHours, type MailKind } from "./mailed-links";

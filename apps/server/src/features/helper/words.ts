@@ -1,7 +1,6 @@
-import { formatInZone, limits, toMillis, type Instant } from "@tabletop/domain";
+import { formatInZone, limits, toMillis, translator, type Instant } from "@tabletop/domain";
 import { millisecondsInDay } from "date-fns/constants";
 
-import { translator } from "../../translator";
 import en from "./en.json";
 
 type KeysOf<Texts> = {
