@@ -6,8 +6,8 @@ import { buildFolder, commandIn, mobileFolder, run } from "./project";
 
 if (existsSync(".env")) process.loadEnvFile();
 
-// Chosen as Expo chooses its own, from the interfaces alone, so that the two agree.
-const { address } = await lanNetwork({ noProbe: true, noDhcp: true });
+// Chosen as Expo chooses its own, so that the two agree.
+const { address } = await lanNetwork();
 const serverUrl = `http://${address}:${process.env.PORT || 3000}`;
 
 // Either one ending stops the other. Expo keeps the keyboard, for its own shortcuts.
