@@ -14,6 +14,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/src/**/*.test.tsx"],
+    testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test"] : [],
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],

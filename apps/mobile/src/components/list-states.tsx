@@ -38,7 +38,7 @@ export function EmptyState({ title, hint, icon = "tray", action }: EmptyProps): 
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="alert" style={styles.fill}>

@@ -12,12 +12,11 @@ import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
 import { type ColorName, colors, radii, sizes, spacing } from "@/constants/theme";
 import { useCurrentUser, useViewerZone } from "@/lib/current-user";
+import { unreadLabel } from "@/lib/unread-label";
 
 import { useChat } from "./chat-provider";
 import { ConversationAvatar, usePartner } from "./conversation-avatar";
 import { rowTimeLabel } from "./time-labels";
-
-const MAX_BADGE = 99;
 
 type Preview = { text: string; flag?: { label: string; color: ColorName } };
 
@@ -96,7 +95,7 @@ export function ConversationRow({ conversation, now }: Props): ReactNode {
               style={styles.count}
             >
               <Text variant="captionStrong" color="onFill" align="center">
-                {unreadCount > MAX_BADGE ? t("inbox.many", { max: MAX_BADGE }) : unreadCount}
+                {unreadLabel(unreadCount)}
               </Text>
             </View>
           )}

@@ -5,8 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/icon";
 import { colors, sizes, spacing, typography } from "@/constants/theme";
-
-const MAX_BADGE = 99;
+import { MAX_UNREAD_SHOWN, unreadLabel } from "@/lib/unread-label";
 
 function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -27,7 +26,7 @@ export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNod
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const unread = unreadCount > 0 && {
-    tabBarBadge: unreadCount > MAX_BADGE ? `${MAX_BADGE}+` : unreadCount,
+    tabBarBadge: unreadLabel(unreadCount),
     tabBarAccessibilityLabel: t("tabs.messagesUnread", { count: unreadCount }),
   };
   return (
@@ -43,7 +42,7 @@ export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNod
           fontSize: typography.captionStrong.fontSize,
           fontWeight: typography.captionStrong.fontWeight,
           // Three characters are wider than the icon that the badge hangs on.
-          ...(unreadCount > MAX_BADGE && { minWidth: spacing.xxl, end: -spacing.lg }),
+          ...(unreadCount > MAX_UNREAD_SHOWN && { minWidth: spacing.xxl, end: -spacing.lg }),
         },
         tabBarStyle: { height: sizes.row + insets.bottom },
       }}
