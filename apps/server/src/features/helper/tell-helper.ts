@@ -2,7 +2,7 @@ import { v5 as uuidFromName } from "uuid";
 
 import type { Context, Happening } from "../../context";
 import { findDirect, startDirect } from "../chat/membership";
-import { storeMessages, type BotMessage } from "../chat/store-messages";
+import { postMessages, type BotMessage } from "../chat/store-messages";
 import { botId } from "../users/public-user";
 import { toBotMessage } from "./answer";
 import { menu } from "./answers";
@@ -29,7 +29,7 @@ async function sendOnce(
   // An erased account has no conversation left.
   if (!conversationId) return;
   const clientId = uuidFromName(`${userId} ${cause}`, botId);
-  await storeMessages(tx, [
+  await postMessages(tx, [
     { ...message, conversationId, clientId, senderId: botId, loginId: null },
   ]);
 }

@@ -20,8 +20,7 @@ const ownApplications = preparedOnce((db) =>
     .innerJoin(listings, eq(listings.id, applications.listingId))
     .where(and(eq(applications.playerId, asker), isLatestToItsListing))
     .orderBy(desc(eq(applications.status, "pending")), desc(applications.position))
-    .limit(mostListed)
-    .prepare("helper_applications"),
+    .limit(mostListed),
 );
 
 /** The states that people ask about most come first, since only two are explained. */

@@ -17,8 +17,7 @@ const heldFrames = preparedOnce((db) =>
     .innerJoin(users, eq(users.id, frameAwards.userId))
     .where(and(eq(frameAwards.userId, asker), isNull(frameAwards.revokedAt)))
     .orderBy(desc(isActive), frames.name)
-    .limit(mostListed)
-    .prepare("helper_frames"),
+    .limit(mostListed),
 );
 
 export const frame: TopicAnswer = async (context, { askerId }) => {

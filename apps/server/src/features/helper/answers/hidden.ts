@@ -13,16 +13,14 @@ const hiddenListings = preparedOnce((db) =>
     .from(listings)
     .where(and(eq(listings.gmId, asker), listings.hidden, isNull(listings.deletedAt)))
     .orderBy(desc(listings.position))
-    .limit(mostListed)
-    .prepare("helper_hidden_listings"),
+    .limit(mostListed),
 );
 
 const hiddenMessages = preparedOnce((db) =>
   db
     .select({ count: count() })
     .from(messages)
-    .where(and(eq(messages.senderId, asker), messages.hidden))
-    .prepare("helper_hidden_messages"),
+    .where(and(eq(messages.senderId, asker), messages.hidden)),
 );
 
 export const hidden: TopicAnswer = async (context, { askerId }) => {

@@ -16,8 +16,7 @@ const ownListings = preparedOnce((db) => {
     .from(listings)
     .where(and(eq(listings.gmId, asker), isNull(listings.deletedAt)))
     .orderBy(desc(pendingCount), closed, desc(listings.position))
-    .limit(mostListed)
-    .prepare("helper_listings");
+    .limit(mostListed);
 });
 
 function withoutListings(topic: "manage-listing" | "review-applications"): Answer {

@@ -16,8 +16,7 @@ const lastSynced = preparedOnce((db) =>
     .from(characters)
     .where(and(eq(characters.ownerId, asker), isNotNull(characters.syncTriedAt)))
     .orderBy(desc(characters.syncTriedAt))
-    .limit(1)
-    .prepare("helper_last_sync"),
+    .limit(1),
 );
 
 function waitLeft({ nextSyncAt }: Character, now: number): string {
