@@ -100,3 +100,12 @@ test("the editor brings its first error into view", async ({ world }) => {
   await expect(page.getByText("System is required.")).toBeInViewport();
   await expect(page.getByLabel("Description")).toHaveValue(/still watching/);
 });
+
+test("an unpublished listing outlives a reload", async ({ world }) => {
+  const page = await world.open(await world.signUp(), "/listings/new");
+  await page.getByLabel("Title").fill("Salt and Starlight");
+  await page.getByLabel("First session date").fill("2027-02-05");
+  await page.reload();
+  await expect(page.getByLabel("Title")).toHaveValue("Salt and Starlight");
+  await expect(page.getByLabel("First session date")).toHaveValue("2027-02-05");
+});
