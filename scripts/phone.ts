@@ -1,8 +1,12 @@
 import { existsSync } from "node:fs";
+import { createRequire } from "node:module";
 
-import { lanNetwork } from "lan-network";
+import type * as LanNetwork from "lan-network";
 
 import { buildFolder, commandIn, mobileFolder, run } from "./project";
+
+// The package can only be required.
+const { lanNetwork } = createRequire(import.meta.url)("lan-network") as typeof LanNetwork;
 
 if (existsSync(".env")) process.loadEnvFile();
 
