@@ -5,16 +5,17 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/icon";
 import { Text } from "@/components/text";
 import { Touchable } from "@/components/touchable";
-import { type ColorName, colors } from "@/constants/theme";
+import { type ColorName, colors, spacing } from "@/constants/theme";
 
 const OpenOptions = createContext<(() => void) | undefined>(undefined);
 
 type Props = PropsWithChildren<{ name: string; onOpen?: () => void }>;
 
-/** Opens a message's options on a long press, or from a button that a mouse or keyboard reveals. */
+/** Opens a message's options on a long press, or from a button that a tap, mouse or keyboard reveals. */
 export function MessageOptions({ name, onOpen, children }: Props): ReactNode {
   const { t } = useTranslation("chat");
   const [revealed, setRevealed] = useState(false);
+  const [tapped, setTapped] = useState(false);
   if (!onOpen) return children;
 
   return (
@@ -26,6 +27,7 @@ export function MessageOptions({ name, onOpen, children }: Props): ReactNode {
       <Pressable
         accessible={false}
         tabIndex={-1}
+        onPress={() => setTapped(!tapped)}
         onLongPress={onOpen}
         style={({ pressed }) => [styles.area, pressed && styles.lit]}
       >
@@ -39,7 +41,7 @@ export function MessageOptions({ name, onOpen, children }: Props): ReactNode {
         onPress={onOpen}
         onFocus={() => setRevealed(true)}
         onBlur={() => setRevealed(false)}
-        style={[styles.button, !revealed && styles.unseen]}
+        style={[styles.button, !revealed && !tapped && styles.unseen]}
       >
         <Icon name="dotsThree" weight="bold" />
       </Touchable>
@@ -71,14 +73,13 @@ const styles = StyleSheet.create({
   lit: { backgroundColor: colors.card },
   button: {
     position: "absolute",
-    top: 0,
     right: 0,
+    // Taller than a one-line row. It sticks out upwards, where no later row is drawn over it.
     bottom: 0,
-    // As tall as its row, or it would cover the next one's.
-    minHeight: 0,
     alignItems: "center",
-    justifyContent: "center",
+    justifyContent: "flex-end",
+    paddingBottom: spacing.xxs,
   },
-  unseen: { opacity: 0 },
+  unseen: { opacity: 0, pointerEvents: "none" },
   body: { maxWidth: "100%" },
 });

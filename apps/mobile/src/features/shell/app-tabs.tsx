@@ -1,6 +1,7 @@
 import { type BottomTabNavigationOptions, Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/icon";
@@ -25,6 +26,7 @@ function tabOptions(title: string, icon: IconName): BottomTabNavigationOptions {
 export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const margin = (useWindowDimensions().width - sizes.content) / 2;
   const unread = unreadCount > 0 && {
     tabBarBadge: unreadLabel(unreadCount),
     tabBarAccessibilityLabel: t("tabs.messagesUnread", { count: unreadCount }),
@@ -44,7 +46,10 @@ export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNod
           // Three characters are wider than the icon that the badge hangs on.
           ...(unreadCount > MAX_UNREAD_SHOWN && { minWidth: spacing.xxl, end: -spacing.lg }),
         },
-        tabBarStyle: { height: sizes.row + insets.bottom },
+        tabBarStyle: {
+          height: sizes.row + insets.bottom,
+          paddingHorizontal: Math.max(margin, insets.left, insets.right),
+        },
       }}
     >
       <Tabs.Screen name="index" options={tabOptions(t("tabs.feed"), "compass")} />
