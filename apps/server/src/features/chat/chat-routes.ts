@@ -16,7 +16,7 @@ async function view(
   viewerId: string,
   conversationId: string,
 ): Promise<Conversation> {
-  return found(await conversationViews(context, viewerId, eq(conversations.id, conversationId)));
+  return found(await conversationViews(context, viewerId, conversationId));
 }
 
 export const chatRoutes: Handlers<

@@ -12,7 +12,8 @@ import { toApiError } from "../../http/failures";
 import type { SocketLogin } from "../../realtime/realtime";
 import { botId } from "../users/public-user";
 import { findDirect } from "./membership";
-import { createMessageWriter, findSent, type MessageWriter } from "./message-writer";
+import { findSent } from "./message-views";
+import { createMessageWriter, type MessageWriter } from "./message-writer";
 import type { BotMessage } from "./store-messages";
 
 export type Question = { askerId: string; conversationId: string; text: string };
@@ -50,7 +51,7 @@ function createSender(
       await context.rateLimits.spend("messages", senderId);
     } catch (refusal) {
       // A repeat is acked even when its sender could no longer send it.
-      const [sent] = await findSent(context, { senderId, clientId: input.clientId });
+      const [sent] = await findSent(context, senderId, input.clientId);
       if (sent) return sent;
       throw refusal;
     }

@@ -1,12 +1,12 @@
 import { pinnedThenLatest, type Conversation, type PublicUser } from "@tabletop/domain";
-import { and, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns, sql } from "drizzle-orm";
 
 import type { Context } from "../../context";
-import { isAnyOf, subquery } from "../../database/queries";
+import { isAnyOf, preparedOnce, subquery } from "../../database/queries";
 import { conversations, listings, memberships, messages } from "../../database/schema";
 import { isBlocked } from "../users/blocks";
 import { botId, publicUserOf } from "../users/public-user";
-import { findMessages } from "./message-views";
+import { messageFields, toMessages } from "./message-views";
 import { partyTitle } from "./party-title";
 
 const members = subquery<PublicUser[]>(sql`
@@ -23,13 +23,8 @@ const lastMessageId = subquery<string | null>(sql`
   where latest.conversation_id = ${conversations.id} and (not latest.hidden or latest.sender_id = ${memberships.userId})
   order by latest.seq desc limit 1`);
 
-/** The viewer's conversations that match `where`: the bot's first, then by latest activity. */
-export async function conversationViews(
-  context: Context,
-  viewerId: string,
-  where?: SQL,
-): Promise<Conversation[]> {
-  const rows = await context.db
+const conversationsOf = preparedOnce((db) =>
+  db
     .select({
       ...getTableColumns(conversations),
       partyTitle: partyTitle(memberships.userId),
@@ -43,10 +38,34 @@ export async function conversationViews(
     .from(memberships)
     .innerJoin(conversations, eq(conversations.id, memberships.conversationId))
     .leftJoin(listings, eq(listings.id, conversations.listingId))
-    .where(and(eq(memberships.userId, viewerId), where));
+    .where(
+      and(
+        eq(memberships.userId, sql.placeholder("viewerId")),
+        eq(
+          memberships.conversationId,
+          sql`coalesce(${sql.placeholder("onlyId")}, ${memberships.conversationId})`,
+        ),
+      ),
+    ),
+);
 
+const messagesById = preparedOnce((db) =>
+  db
+    .select(messageFields)
+    .from(messages)
+    .where(isAnyOf(messages.id, sql.placeholder("ids"))),
+);
+
+/** The viewer's conversations, or only the one named: the bot's first, then by latest activity. */
+export async function conversationViews(
+  context: Context,
+  viewerId: string,
+  onlyId: string | null = null,
+): Promise<Conversation[]> {
+  const rows = await conversationsOf(context.db).execute({ viewerId, onlyId });
   const lastIds = rows.map((row) => row.lastMessageId).filter((id) => id !== null);
-  const lastMessages = await findMessages(context, viewerId, isAnyOf(messages.id, lastIds));
+  const lastRows = await messagesById(context.db).execute({ ids: lastIds });
+  const lastMessages = await toMessages(context, viewerId, lastRows);
   const lastByConversation = new Map(
     lastMessages.map((message) => [message.conversationId, message]),
   );

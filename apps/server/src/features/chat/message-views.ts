@@ -1,5 +1,5 @@
 import { listing, type Help, type Listing, type Message, type PublicUser } from "@tabletop/domain";
-import { getTableColumns, type SQL } from "drizzle-orm";
+import { and, eq, getTableColumns } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { messages } from "../../database/schema";
@@ -38,14 +38,15 @@ export async function toMessages(
   return rows.map((row) => toMessage(row, cards));
 }
 
-export async function findMessages(
+/** The message that this sender already stored under this clientId, if there is one. */
+export async function findSent(
   context: Context,
-  viewerId: string,
-  where: SQL | undefined,
+  senderId: string,
+  clientId: string,
 ): Promise<Message[]> {
-  return toMessages(
-    context,
-    viewerId,
-    await context.db.select(messageFields).from(messages).where(where),
-  );
+  const rows = await context.db
+    .select(messageFields)
+    .from(messages)
+    .where(and(eq(messages.senderId, senderId), eq(messages.clientId, clientId)));
+  return toMessages(context, senderId, rows);
 }

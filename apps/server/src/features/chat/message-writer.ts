@@ -1,13 +1,11 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 
 import { ApiError, type Message } from "@tabletop/domain";
-import { and, eq } from "drizzle-orm";
 
 import type { Context } from "../../context";
 import { retryLostRace } from "../../database/failures";
 import { found } from "../../database/queries";
-import { messages } from "../../database/schema";
-import { findMessages } from "./message-views";
+import { findSent } from "./message-views";
 import { storeMessages, type Draft, type Outcome, type Stored } from "./store-messages";
 
 export type MessageWriter = (draft: Draft) => Promise<Message>;
@@ -20,18 +18,6 @@ type Waiting = {
 
 /** Small enough that a crowd makes several batches, one being stored while the last is delivered. */
 const maxBatch = 100;
-
-/** The message that this sender already stored under this clientId, if there is one. */
-export function findSent(
-  context: Context,
-  { senderId, clientId }: Pick<Draft, "senderId" | "clientId">,
-): Promise<Message[]> {
-  return findMessages(
-    context,
-    senderId,
-    and(eq(messages.senderId, senderId), eq(messages.clientId, clientId)),
-  );
-}
 
 /**
  * Commits messages in order of arrival. Those that arrive during one commit share the next, so a
@@ -80,6 +66,6 @@ export function createMessageWriter(context: Context): MessageWriter {
     });
     if (typeof outcome === "object") return outcome;
     if (outcome !== "repeated") throw new ApiError(outcome);
-    return found(await findSent(context, draft));
+    return found(await findSent(context, draft.senderId, draft.clientId));
   };
 }
