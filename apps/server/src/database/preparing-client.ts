@@ -21,6 +21,6 @@ export class PreparingClient extends pg.Client {
     if (typeof query === "object" && Array.isArray(values) && values.length > 0) {
       args[0] = { ...query, name: query.name ?? nameFor(query.text) };
     }
-    return Reflect.apply(super.query, this, args) as never;
+    return super.query(...(args as [string])) as never;
   }
 }
