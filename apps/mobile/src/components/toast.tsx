@@ -17,6 +17,10 @@ export function showToast(message: string, tone: Tone = "success"): void {
   useToast.setState({ message, tone }, true);
 }
 
+export function useIsToastShown(): boolean {
+  return useToast((toast) => toast !== null);
+}
+
 export function ToastHost(): ReactNode {
   const toast = useToast();
   const insets = useSafeAreaInsets();

@@ -9,6 +9,7 @@ import { Icon } from "@/components/icon";
 import { IconButton } from "@/components/icon-button";
 import { Column, Row } from "@/components/stack";
 import { Text } from "@/components/text";
+import { useIsToastShown } from "@/components/toast";
 import { Touchable } from "@/components/touchable";
 import { colors, radii, shadow, sizes, spacing } from "@/constants/theme";
 import { useSocketEvent } from "@/lib/socket";
@@ -24,7 +25,9 @@ export function NotificationBanner({ gateway }: { gateway: PushGateway }): React
   const pathname = usePathname();
   const [latest, setLatest] = useState<PushNotification | null>(null);
   const isBeingRead = pathname === `/chat/${latest?.conversationId}`;
-  const shown = isBeingRead ? null : latest;
+  // A toast takes the same place, so the banner waits its turn.
+  const isWaiting = useIsToastShown();
+  const shown = isBeingRead || isWaiting ? null : latest;
   if (latest && isBeingRead) setLatest(null);
 
   useEffect(() => {
@@ -33,10 +36,10 @@ export function NotificationBanner({ gateway }: { gateway: PushGateway }): React
   }, [gateway]);
 
   useEffect(() => {
-    if (!latest) return undefined;
+    if (!shown) return undefined;
     const timer = setTimeout(() => setLatest(null), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [latest]);
+  }, [shown]);
 
   useSocketEvent("message:hidden", ({ conversationId }) => {
     if (conversationId === latest?.conversationId) setLatest(null);

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { showToast } from "@/components/toast";
 import { me, openChat } from "@/features/chat/testing/open-chat";
 import { pass, press } from "@/testing/render-app";
 
@@ -41,4 +42,13 @@ test("with message banners off, only the bot's notices raise one", async () => {
     help: { topic: "notice", choices: [], buttons: [], listings: [] },
   });
   expect(screen.getByText("You're in!")).toBeOnTheScreen();
+});
+
+test("a banner waits until a toast has left its place", async () => {
+  const app = await openChat({ at: "/" });
+  await act(async () => showToast("Saved."));
+  await app.arrive("One");
+  expect(banner()).toBeNull();
+  await pass(4000);
+  expect(banner()).toBeOnTheScreen();
 });

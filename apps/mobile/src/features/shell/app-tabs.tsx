@@ -36,6 +36,8 @@ export function AppTabs({ unreadCount = 0 }: { unreadCount?: number }): ReactNod
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        // The bar has a fixed height, which larger labels would overflow.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondary,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: typography.caption,
