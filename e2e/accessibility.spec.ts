@@ -90,7 +90,7 @@ test("every route file is listed here", () => {
   const files = readdirSync(path.join(mobileFolder, "src/app"), { recursive: true })
     .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
     .map((file) => file.replaceAll(path.sep, "/").replace(/\.tsx$/, ""));
-  expect(Object.keys(screens).toSorted()).toEqual(files.toSorted());
+  expect(new Set(Object.keys(screens))).toEqual(new Set(files));
 });
 
 test("every screen loads from its address, passes axe and fits a small phone", async ({
