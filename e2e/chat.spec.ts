@@ -130,14 +130,20 @@ test("a message is reported by keyboard, vanishes when hidden and comes back", a
   world,
 }) => {
   const { page, greeting } = await openParty(world);
-  await lineOf(page, "Welcome").click({ delay: 700 });
+  await lineOf(page, "Welcome").hover();
+  await page.mouse.down();
   await expect(page.getByRole("button", { name: "Report" })).toBeVisible();
+  await page.mouse.up();
   await expectAccessible(page);
   await page.getByRole("button", { name: "Close" }).click();
 
   await page.getByRole("button", { name: "Options for Marta's message" }).press("Enter");
   await page.getByRole("button", { name: "Report" }).press("Enter");
   await page.getByRole("textbox", { name: "Reason" }).fill("Too welcoming");
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Options for Marta's message" }).press("Enter");
+  await page.getByRole("button", { name: "Report" }).press("Enter");
+  await expect(page.getByRole("textbox", { name: "Reason" })).toHaveValue("Too welcoming");
   await page.getByRole("button", { name: "Send report" }).press("Enter");
   await expect(page.getByText(/Report sent/)).toBeVisible();
 

@@ -74,4 +74,4 @@ export const browserFont =
 
 export const opacity = { pressed: 0.7, pending: 0.88, disabled: 0.55 } as const;
 
-export const motion = { fadeMs: 200, spring: { damping: 28, stiffness: 300, mass: 0.6 } } as const;
+export const motion = { spring: { damping: 28, stiffness: 300, mass: 0.6 } } as const;

@@ -19,7 +19,7 @@ import { awaitsFirstSync } from "./character-facts";
 import { CharacterFields } from "./character-fields";
 import { characterForm, valuesOf } from "./character-form-values";
 import { DeleteCharacterButton } from "./delete-character-button";
-import { keepCharacter } from "./own-characters";
+import { dropCharacter, keepCharacter } from "./own-characters";
 import { SyncCard } from "./sync-card";
 
 /** Without a character, it makes a new one. A linked one takes its details from the sheet alone. */
@@ -36,8 +36,17 @@ export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
   const byHand = !linked || (isDirty && awaitsFirstSync(character));
   const guard = useDiscardGuard(byHand && isDirty);
   const save = useFormAction(form, {
-    mutationFn: (body) =>
-      manual ? api.updateCharacter({ id: manual.id, body }) : api.createCharacter({ body }),
+    async mutationFn(body) {
+      if (manual) return api.updateCharacter({ id: manual.id, body });
+      const created = await api.createCharacter({ body });
+      // What a link that never synced left behind. If this fails, it can be deleted by hand.
+      if (character)
+        await api.deleteCharacter(character).then(
+          () => dropCharacter(character),
+          () => undefined,
+        );
+      return created;
+    },
     onSuccess: (saved) => {
       keepCharacter(saved);
       showToast(t("form.saved", { name: saved.name }));
@@ -71,8 +80,10 @@ export function CharacterEditor({ stored }: { stored?: Character }): ReactNode {
       <SyncCard
         character={character}
         onSynced={(result) => {
-          setSynced(result);
           keepCharacter(result);
+          // A link that another of the user's characters holds syncs that one.
+          if (stored && result.id !== stored.id) showToast(t("sync.other", { name: result.name }));
+          else setSynced(result);
         }}
       />
       {byHand && !manual && (

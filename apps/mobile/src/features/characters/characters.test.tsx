@@ -31,6 +31,25 @@ function renderEditor({ held, synced } = {}) {
   });
 }
 
+test("a link that another character holds leaves this one and its edits alone", async () => {
+  await renderEditor({ held: sampleCharacter(me), synced: () => linked({ name: "Other One" }) });
+  await fill("Name", "Still Editing");
+  await fill("Sheet link", link);
+  await press("Sync");
+  expect(screen.getByText(/belongs to your character Other One/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Still Editing")).toBeOnTheScreen();
+});
+
+test("saving by hand after a link failed leaves no empty character behind", async () => {
+  const placeholder = linked({ syncStatus: "private", lastSyncedAt: null });
+  const app = await renderEditor({ synced: () => placeholder });
+  await fill("Name", "Harvey");
+  await fill("Sheet link", link);
+  await press("Sync");
+  await press("Save");
+  expect(app.callsTo("deleteCharacter").map(({ id }) => id)).toEqual([placeholder.id]);
+});
+
 describe("by hand", () => {
   test("a name is enough", async () => {
     const app = await renderEditor();

@@ -21,7 +21,14 @@ import { rowTimeLabel } from "./time-labels";
 type Preview = { text: string; flag?: { label: string; color: ColorName } };
 
 /** What needs the user most: an unsent message, then unread ones, then their draft. */
-function usePreview({ id, kind, lastMessage, unreadCount }: Conversation): Preview {
+function usePreview({
+  id,
+  kind,
+  lastMessage,
+  unreadCount,
+  readOnly,
+  blocked,
+}: Conversation): Preview {
   const { t } = useTranslation("chat");
   const me = useCurrentUser();
   const { outbox, drafts } = useChat();
@@ -31,7 +38,7 @@ function usePreview({ id, kind, lastMessage, unreadCount }: Conversation): Previ
   );
 
   if (stuck) return { text: stuck.body, flag: { label: t("inbox.unsent"), color: "danger" } };
-  if (draft && !unreadCount)
+  if (draft && !unreadCount && !readOnly && !blocked)
     return { text: draft, flag: { label: t("inbox.draft"), color: "warning" } };
   if (!lastMessage) return { text: t("inbox.nothingYet") };
   const { body, hidden, sender } = lastMessage;

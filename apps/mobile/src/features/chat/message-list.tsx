@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type Conversation, dayStart, type Message } from "@tabletop/domain";
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from "react";
+import { type ReactNode, useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 
@@ -32,6 +32,11 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
   const list = useRef<FlashListRef<Line>>(null);
   const { isFollowing, jumpToLatest, listKey, listProps } = useFollowLatest(list, lines, me.id);
   const [chosen, setChosen] = useState<Message | null>(null);
+  const [showsOptions, setShowsOptions] = useState(false);
+  const openOptions = useCallback((message: Message) => {
+    setChosen(message);
+    setShowsOptions(true);
+  }, []);
   const [onOpening] = useState(conversation);
 
   const received = incoming(lines, me.id);
@@ -69,7 +74,7 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
             kind={kind}
             gmId={gmId}
             members={members}
-            onOptions={setChosen}
+            onOptions={openOptions}
           />
         )}
         ListHeaderComponent={<ListTop history={history} />}
@@ -93,7 +98,12 @@ export function MessageList({ conversation, lines, above }: Props): ReactNode {
         />
       )}
       {chosen && received.some((message) => message.id === chosen.id) && (
-        <MessageSheet message={chosen} onClose={() => setChosen(null)} />
+        <MessageSheet
+          key={chosen.id}
+          message={chosen}
+          visible={showsOptions}
+          onClose={() => setShowsOptions(false)}
+        />
       )}
     </View>
   );

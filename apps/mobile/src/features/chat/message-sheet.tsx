@@ -9,22 +9,32 @@ import { Sheet } from "@/components/sheet";
 import { Text } from "@/components/text";
 import { useReportContent } from "@/features/moderation/report-sheet";
 
-type Props = { message: Message; onClose: () => void };
+type Props = { message: Message; visible: boolean; onClose: () => void };
 
-export function MessageSheet({ message: { id, body, sender }, onClose }: Props): ReactNode {
+/** Stays mounted while closed, so that a typed reason is still there on reopening. */
+export function MessageSheet({
+  message: { id, body, sender },
+  visible,
+  onClose,
+}: Props): ReactNode {
   const { t } = useTranslation("chat");
   const [reporting, setReporting] = useState(false);
-  const report = useReportContent({ type: "message", id }, onClose);
+  const report = useReportContent({ type: "message", id }, close);
+
+  function close(): void {
+    setReporting(false);
+    onClose();
+  }
 
   function openProfile(): void {
     onClose();
     router.push(`/users/${sender.id}`);
   }
 
-  if (reporting) return <Sheet visible onClose={onClose} {...report} />;
+  if (reporting) return <Sheet visible={visible} onClose={close} {...report} />;
   return (
     <Sheet
-      visible
+      visible={visible}
       title={t("message.optionsTitle", { name: sender.displayName })}
       onClose={onClose}
     >

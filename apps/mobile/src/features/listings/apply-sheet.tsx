@@ -21,6 +21,10 @@ import { SessionTime } from "./session-time";
 import { refreshListing } from "./use-listing";
 import { adoptApplication } from "./use-my-applications";
 
+type Draft = { message: string; characterId: string | null };
+
+const BLANK: Draft = { message: "", characterId: null };
+
 const useTarget = create<{ listing: Listing | null }>(() => ({ listing: null }));
 
 export function openApplySheet(listing: Listing): void {
@@ -34,7 +38,7 @@ function closeApplySheet(): void {
 /** One for the whole app, so that the box and its text outlive the card that opened it. */
 export function ApplySheetHost(): ReactNode {
   const { listing } = useTarget();
-  const [drafts, setDrafts] = useState<Record<string, string>>({});
+  const [drafts, setDrafts] = useState<Record<string, Draft>>({});
   useEffect(() => closeApplySheet, []);
 
   if (!listing) return null;
@@ -42,7 +46,7 @@ export function ApplySheetHost(): ReactNode {
     <ApplySheet
       key={listing.id}
       listing={listing}
-      draft={drafts[listing.id] ?? ""}
+      draft={drafts[listing.id] ?? BLANK}
       onClose={(draft) => {
         setDrafts((held) => ({ ...held, [listing.id]: draft }));
         // A slow answer may arrive after the box has been opened for another listing.
@@ -52,24 +56,24 @@ export function ApplySheetHost(): ReactNode {
   );
 }
 
-type Props = { listing: Listing; draft: string; onClose: (draft: string) => void };
+type Props = { listing: Listing; draft: Draft; onClose: (draft: Draft) => void };
 
 function ApplySheet({ listing, draft, onClose }: Props): ReactNode {
   const { t } = useTranslation("listings");
   const online = useOnline();
   const name = listing.gm.displayName;
-  const [characterId, setCharacterId] = useState<string | null>(null);
+  const [characterId, setCharacterId] = useState(draft.characterId);
   const form = useForm({
     resolver: zodResolver(applicationInput),
-    defaultValues: { message: draft },
+    defaultValues: { message: draft.message },
   });
-  const putAside = (): void => onClose(form.getValues("message") ?? "");
+  const putAside = (): void => onClose({ message: form.getValues("message") ?? "", characterId });
 
   const apply = useFormAction(form, {
     mutationFn: ({ message }) => api.apply({ id: listing.id, body: { message, characterId } }),
     onSuccess(application) {
       adoptApplication(application);
-      onClose("");
+      onClose(BLANK);
       showToast(t("apply.sent", { name }));
     },
     onError(error) {

@@ -85,6 +85,20 @@ describe("reports", () => {
     for (const id of ids) await moderator.api.resolveReport({ id });
     expect(await listed("resolved")).toEqual(ids.toReversed());
   });
+
+  test("past the latest 100 resolved reports, only those of hidden items stay listed", async () => {
+    const [gm, reporter] = [await server.signUp(), await server.signUp()];
+    const [hidden, visible] = [await gm.post(), await gm.post()];
+    for (const listing of [hidden, visible])
+      await moderator.api.resolveReport(await report(reporter, "listing", listing));
+    await moderator.api.hideListing(hidden);
+    server.clock.advance(1_000);
+    for (let count = 0; count < 100; count++)
+      await moderator.api.resolveReport(await report(reporter, "user", gm));
+
+    expect(await reportsOn(hidden, "resolved")).toHaveLength(1);
+    expect(await reportsOn(visible, "resolved")).toEqual([]);
+  });
 });
 
 describe("hiding", () => {

@@ -1,5 +1,5 @@
 import { reportStatuses, type Report, type ReportForReview } from "@tabletop/domain";
-import { and, desc, eq, getTableColumns } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, or } from "drizzle-orm";
 
 import { inTransaction, nowIso, type Context } from "../../context";
 import { found } from "../../database/queries";
@@ -7,12 +7,20 @@ import { reports } from "../../database/schema";
 import type { Handlers } from "../../http/handlers";
 import { publicUserOf } from "../users/public-user";
 import { lockUser } from "../users/user-access";
-import { reportedItem, requireSight } from "./reported-items";
+import { isItemHidden, reportedItem, requireSight } from "./reported-items";
 
 /** The open reports that have waited longest, or the latest resolved ones. */
 const listedPerStatus = 100;
 
 function listedReports(context: Context, status: Report["status"]): Promise<ReportForReview[]> {
+  const hasStatus = eq(reports.status, status);
+  const order = status === "open" ? reports.createdAt : desc(reports.createdAt);
+  const first = context.db
+    .select({ id: reports.id })
+    .from(reports)
+    .where(hasStatus)
+    .orderBy(order)
+    .limit(listedPerStatus);
   return context.db
     .select({
       ...getTableColumns(reports),
@@ -20,9 +28,9 @@ function listedReports(context: Context, status: Report["status"]): Promise<Repo
       item: reportedItem,
     })
     .from(reports)
-    .where(eq(reports.status, status))
-    .orderBy(status === "open" ? reports.createdAt : desc(reports.createdAt))
-    .limit(listedPerStatus);
+    // A hidden item stays listed however old its report is, since that is where it is unhidden.
+    .where(and(hasStatus, or(inArray(reports.id, first), isItemHidden)))
+    .orderBy(order);
 }
 
 export const reportRoutes: Handlers<"createReport" | "listReports" | "resolveReport"> = {

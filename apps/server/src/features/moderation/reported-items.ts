@@ -45,3 +45,9 @@ export const reportedItem = subquery<ReportForReview["item"]>(sql`
     when 'listing' then ${itemFrom(sql`select id, gm_id, title, description, hidden from listings where deleted_at is null`)}
     when 'message' then ${itemFrom(sql`select id, sender_id, null::text, body, hidden from messages`)}
   end`);
+
+export const isItemHidden = subquery<boolean | null>(sql`
+  coalesce(
+    (select hidden from listings where id = ${reports.targetId} and deleted_at is null),
+    (select hidden from messages where id = ${reports.targetId})
+  )`);
