@@ -27,7 +27,9 @@ function createSender(
   login: SocketLogin,
 ): (input: MessageInput) => Promise<Message> {
   const { userId: senderId, loginId } = login;
-  let botConversation: Promise<string | undefined> | undefined;
+  // Looked up now, so that the first message doesn't wait for it. A failure is retried on sending.
+  let botConversation: Promise<string | undefined> | undefined = findBotConversation();
+  botConversation.catch(() => {});
   let lastQuestion: Promise<unknown> = Promise.resolve();
 
   function findBotConversation(): Promise<string | undefined> {
