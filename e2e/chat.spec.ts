@@ -130,10 +130,11 @@ test("a message is reported by keyboard, vanishes when hidden and comes back", a
   world,
 }) => {
   const { page, greeting } = await openParty(world);
-  await lineOf(page, "Welcome").hover();
-  await page.mouse.down();
-  await expect(page.getByRole("button", { name: "Report" })).toBeVisible();
-  await page.mouse.up();
+  // A list that is still scrolling into place cancels a long press, as any scroll does.
+  await expect(async () => {
+    await lineOf(page, "Welcome").click({ delay: 1000, timeout: 5000 });
+    await expect(page.getByRole("button", { name: "Report" })).toBeVisible({ timeout: 3000 });
+  }).toPass({ timeout: 45_000 });
   await expectAccessible(page);
   await page.getByRole("button", { name: "Close" }).click();
 
